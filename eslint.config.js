@@ -1,0 +1,62 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+/** The directories that each layer may import, in addition to itself. */
+const ALLOWED_IMPORTS = {
+  app: ['components', 'hooks', 'contexts', 'constants', 'domain', 'utils'],
+  components: ['hooks', 'contexts', 'constants', 'domain', 'utils', 'assets'],
+  hooks: ['contexts', 'services', 'constants', 'domain'],
+  contexts: ['services', 'constants', 'domain'],
+  services: ['domain'],
+  domain: [],
+  constants: ['domain'],
+  utils: ['domain'],
+  assets: ['domain'],
+  functions: ['domain'],
+};
+const LAYERS = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'benchmarks', '__tests__'];
+
+const REACT_IMPORTS = { regex: '^react$', message: 'This layer does not use React.' };
+const IO_IMPORTS = {
+  regex: '^(node:|expo|firebase|react-native|@react-native)',
+  message: 'domain/ performs no I/O.',
+};
+const RESTRICTED_PACKAGES = { services: [REACT_IMPORTS], domain: [REACT_IMPORTS, IO_IMPORTS] };
+
+function restrictImports(files, layer, allowedLayers) {
+  const layerPatterns = LAYERS.filter(
+    (name) => name !== layer && !allowedLayers.includes(name),
+  ).map((name) => ({
+    regex: `^@/${name}(/|$)`,
+    message: `${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
+    allowTypeImports: layer === 'app' && name === 'services',
+  }));
+  const parentPattern = { regex: '^\\.\\./', message: 'Import other directories through "@/".' };
+  const patterns = [...layerPatterns, parentPattern, ...(RESTRICTED_PACKAGES[layer] ?? [])];
+  return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['dist/', 'functions/lib/', '**/.expo/', 'dev/.data/', 'ios/', 'android/']),
+  expoConfig,
+  { linterOptions: { noInlineConfig: true } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['__tests__/**'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((c) => c.rules)),
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
+  },
+  ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) =>
+    restrictImports([`${layer}/**/*.{ts,tsx}`], layer, allowedLayers),
+  ),
+  restrictImports(['index.ts'], 'index.ts', ['app', 'services']),
+]);
