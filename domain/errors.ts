@@ -15,6 +15,7 @@ const ERROR_MESSAGES = {
   invalid_invite_code: 'This code is no longer valid',
   invite_code_collision: 'That code could not be made. Try again.',
   already_member: 'You are already a member of this section.',
+  too_many_sections: 'You are in as many sections as one account can hold. Leave one first.',
   not_member: 'You are no longer a member of this section.',
   not_coordinator: 'Only the coordinator can do this.',
   not_leader: 'Only a leader can do this.',
