@@ -12,6 +12,7 @@ const NATIVE_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   'standard-navigation',
+  'uuid',
 ];
 
 const sharedOptions = {
