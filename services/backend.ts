@@ -1,0 +1,62 @@
+import type { CallableInput, CallableName, CallableOutput } from '@/domain/callables';
+import type {
+  CollectionName,
+  EpochMs,
+  InviteCode,
+  LocalDocument,
+  Membership,
+  UserProfile,
+} from '@/domain/documents';
+import type { DocumentWrite } from '@/domain/writes';
+
+import type { Unsubscribe } from './emitter';
+
+export interface SnapshotObserver<Document> {
+  /** Receives only documents that the server has confirmed. */
+  onSnapshot: (documents: Document[]) => void;
+  /** The listener is not connected. It reconnects by itself. */
+  onDisconnect: () => void;
+  /** The listener has ended. */
+  onError: (error: unknown) => void;
+}
+
+export interface CollectionRequest {
+  membership: Membership;
+  collection: CollectionName;
+  /** For an incremental collection: requests only documents with a later `syncedAt`. */
+  syncedAfter: EpochMs | null;
+}
+
+export type CommitResult = 'accepted' | 'refused';
+
+/** Firestore, as one signed-in user. */
+export interface RemoteDatabase {
+  /** Stays unsettled while the server is unreachable. Rejects on an error that a retry may fix. */
+  commit: (writes: readonly DocumentWrite[]) => Promise<CommitResult>;
+  /** Delivers the changed documents of an incremental collection, and all documents of any other. */
+  listenToCollection: (
+    request: CollectionRequest,
+    observer: SnapshotObserver<LocalDocument>,
+  ) => Unsubscribe;
+  listenToOwnMemberships: (observer: SnapshotObserver<Membership>) => Unsubscribe;
+  listenToProfile: (observer: SnapshotObserver<Pick<UserProfile, 'displayName'>>) => Unsubscribe;
+  listenToInviteCodes: (sectionId: string, observer: SnapshotObserver<InviteCode>) => Unsubscribe;
+  /** Reconnects at once, which resets the SDK's back-off and replaces a dead connection. */
+  restartConnection: () => Promise<void>;
+  /** Also drops the commits in flight. */
+  close: () => Promise<void>;
+}
+
+/** Everything that the app needs from Firebase. */
+export interface Backend {
+  /** Rejects with an `AppError`; its reason is "unreachable" when no reply arrives. */
+  call: <Name extends CallableName>(
+    name: Name,
+    input: CallableInput<Name>,
+  ) => Promise<CallableOutput<Name>>;
+  signIn: (customToken: string) => Promise<void>;
+  signOut: () => Promise<void>;
+  /** The first call can wait for the network. */
+  onUserChanged: (listener: (userId: string | null) => void) => Unsubscribe;
+  openDatabase: (userId: string) => RemoteDatabase;
+}

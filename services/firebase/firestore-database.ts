@@ -1,0 +1,77 @@
+import { FirebaseError } from 'firebase/app';
+import type { Auth } from 'firebase/auth';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  query,
+  serverTimestamp,
+  terminate,
+  where,
+  writeBatch,
+  type Firestore,
+} from 'firebase/firestore';
+
+import { isIncrementalCollection } from '@/domain/sync-collections';
+import type { DocumentWrite } from '@/domain/writes';
+import type { RemoteDatabase } from '@/services/backend';
+
+import { listenToDocument, listenToQuery } from './firestore-listeners';
+import { listenToSectionCollection } from './section-listeners';
+
+/** Errors that the same write would get again. */
+const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
+
+function commitBatch(firestore: Firestore, userId: string, writes: readonly DocumentWrite[]) {
+  const batch = writeBatch(firestore);
+  for (const write of writes) {
+    const isSectionDocument = isIncrementalCollection(write.collection);
+    const parentPath = isSectionDocument ? `sections/${write.sectionId}` : `users/${userId}`;
+    const reference = doc(firestore, parentPath, write.collection, write.id);
+    if (write.operation === 'delete') {
+      batch.delete(reference);
+    } else {
+      const fields = isSectionDocument
+        ? { ...write.fields, syncedAt: serverTimestamp() }
+        : write.fields;
+      batch.set(reference, fields, { merge: write.operation === 'merge' });
+    }
+  }
+  return batch.commit();
+}
+
+export function createFirestoreDatabase(
+  firestore: Firestore,
+  auth: Auth,
+  userId: string,
+): RemoteDatabase {
+  const queryByField = (path: string, field: string, value: string) =>
+    query(collection(firestore, path), where(field, '==', value));
+
+  return {
+    async commit(writes) {
+      try {
+        await commitBatch(firestore, userId, writes);
+        return 'accepted';
+      } catch (error) {
+        // Every request is denied while signed out, which says nothing about the writes.
+        const isRefusal = error instanceof FirebaseError && REFUSAL_CODES.includes(error.code);
+        if (isRefusal && auth.currentUser?.uid === userId) return 'refused';
+        throw error;
+      }
+    },
+    listenToCollection: (request, observer) =>
+      listenToSectionCollection(firestore, request, observer),
+    listenToOwnMemberships: (observer) =>
+      listenToQuery(queryByField('memberships', 'userId', userId), observer),
+    listenToProfile: (observer) => listenToDocument(doc(firestore, 'users', userId), observer),
+    listenToInviteCodes: (sectionId, observer) =>
+      listenToQuery(queryByField('inviteCodes', 'sectionId', sectionId), observer),
+    async restartConnection() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+    close: () => terminate(firestore),
+  };
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { YOUTH_SORTS } from '@/domain/youth-rows';
+
+import { parseStoredValue, type KeyValueStorage } from './key-value-storage';
+import { PREFERENCES_KEY } from './storage-keys';
+
+const preferencesSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  youthSort: z.enum(YOUTH_SORTS).catch('name'),
+  /** The section that the app opens on. */
+  lastSectionId: z.string().nullable().catch(null),
+  /** The code of an invite link that the user has opened and not yet used. */
+  pendingInviteCode: z.string().nullable().catch(null),
+});
+export type PreferenceValues = z.output<typeof preferencesSchema>;
+
+/** Settings of this device. They hold no personal data and outlive a sign-out. */
+export class Preferences {
+  readonly state = createStore<PreferenceValues>(() => preferencesSchema.parse({}));
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  async load(): Promise<void> {
+    const storedValue = parseStoredValue(await this.storage.getItem(PREFERENCES_KEY));
+    const { data } = preferencesSchema.safeParse(storedValue);
+    if (data) this.state.setState(data);
+  }
+
+  /** Takes effect at once. If storage fails, the change lasts until the app closes. */
+  update(changes: Partial<PreferenceValues>): void {
+    this.state.setState(changes);
+    this.storage.setItem(PREFERENCES_KEY, JSON.stringify(this.state.getState())).catch(() => {});
+  }
+}
