@@ -40,7 +40,7 @@ interface StoredRateLimit {
   expiresAt: Timestamp;
 }
 
-interface StoredReminderSchedule {
+export interface StoredReminderSchedule {
   sectionId: string;
   userId: string;
   /** When the reminder job next reads this schedule. Null while no reminder can become due. */

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
@@ -10,6 +11,9 @@ import { createServerContext } from './context';
 import { handleCreateInviteCode } from './invites/create-invite-code';
 import { handleRedeemInviteCode } from './invites/redeem-invite-code';
 import { handleRevokeInviteCode } from './invites/revoke-invite-code';
+import { createFirestorePushSender } from './reminders/firestore-push-sender';
+import { requestReminderCheck } from './reminders/request-reminder-check';
+import { sendDueReminders } from './reminders/send-due-reminders';
 import { handleCreateSection } from './sections/create-section';
 import { handleLeaveSection } from './sections/leave-section';
 import { handleRemoveMember } from './sections/remove-member';
@@ -49,4 +53,18 @@ export const redeemInviteCode = defineUserCallable('redeemInviteCode', handleRed
 export const finishAccountDeletions = onSchedule(
   { schedule: 'every 1 hours', timeoutSeconds: BULK_TIMEOUT_SECONDS },
   () => finishPendingAccountDeletions(createServerContext()),
+);
+
+export const sendReminders = onSchedule(
+  { schedule: 'every 15 minutes', timeoutSeconds: BULK_TIMEOUT_SECONDS },
+  () => {
+    const { database, now } = createServerContext();
+    return sendDueReminders({ database, gateway: createFirestorePushSender(database), now });
+  },
+);
+
+export const onReminderSettingWritten = onDocumentWritten(
+  { document: 'users/{userId}/reminderSettings/{sectionId}', retry: true },
+  ({ params }) =>
+    requestReminderCheck(createServerContext().database, params.sectionId, params.userId),
 );

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import type { FieldsOf } from '@/domain/writes';
+
+export type ReminderSettingFields = FieldsOf<'reminderSettings'>;
+
+export const MIN_INTERVAL_DAYS = 1;
+export const MAX_INTERVAL_DAYS = 60;
+
+const INTERVAL_MESSAGE = `Choose from ${MIN_INTERVAL_DAYS} to ${MAX_INTERVAL_DAYS} days`;
+
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time');
+
+/** `firestore.rules` enforces the same constraints. */
+export const reminderSettingSchema = z.object({
+  intervalDays: z
+    .int(INTERVAL_MESSAGE)
+    .min(MIN_INTERVAL_DAYS, INTERVAL_MESSAGE)
+    .max(MAX_INTERVAL_DAYS, INTERVAL_MESSAGE),
+  quietStart: timeOfDaySchema,
+  quietEnd: timeOfDaySchema,
+  enabled: z.boolean(),
+  timeZone: z.string().regex(/^[\w+:/-]{1,64}$/),
+}) satisfies z.ZodType<ReminderSettingFields>;
+
+export function createDefaultReminderSetting(timeZone: string): ReminderSettingFields {
+  return { intervalDays: 14, quietStart: '21:00', quietEnd: '08:00', enabled: true, timeZone };
+}
