@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { AppText } from './app-text';
+import { Field, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+import { useInputStyles } from './input-styles';
+import { Touchable } from './touchable';
+
+interface PickerFieldProps extends FieldProps {
+  /** The formatted value, or '' when there is none. */
+  valueText: string;
+  placeholder?: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** A field whose value is chosen in a picker or menu that `onPress` opens. */
+export function PickerField({
+  valueText,
+  placeholder = 'Choose',
+  icon = 'expand-more',
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
+  const inputStyles = useInputStyles();
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={fieldProps.label}
+        aria-valuetext={valueText || placeholder}
+        onPress={() => onPress()}
+        style={[inputStyles.box, styles.box, !!fieldProps.error && inputStyles.invalidBox]}
+      >
+        <AppText variant="input" color={valueText ? 'text' : 'textMuted'}>
+          {valueText || placeholder}
+        </AppText>
+        <Icon name={icon} color="textMuted" />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Animated } from 'react-native';
+
+import { DURATION_MS, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import type { Toast } from '@/contexts/toast-context';
+import { useSlideIn } from '@/hooks/use-slide-in';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { TextButton } from './text-button';
+
+interface ToastViewProps {
+  toast: Toast;
+  onDismiss: (toastId: number) => void;
+}
+
+export function ToastView({ toast, onDismiss }: ToastViewProps) {
+  const { id, message, action } = toast;
+  const styles = useStyles();
+  const offset = useSlideIn(SPACING.lg);
+  const isError = toast.tone === 'error';
+  const color = isError ? 'onDanger' : 'onInverse';
+  const durationMs = action || isError ? DURATION_MS.longToast : DURATION_MS.toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timeout = setTimeout(() => onDismiss(id), durationMs);
+    return () => clearTimeout(timeout);
+  }, [id, message, durationMs, onDismiss]);
+
+  return (
+    <Animated.View
+      style={[styles.toast, isError && styles.errorToast, { transform: [{ translateY: offset }] }]}
+    >
+      <Icon name={isError ? 'error' : 'check-circle'} color={color} />
+      <AppText role="alert" variant="bodyStrong" color={color} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          color={isError ? color : 'inverseAccent'}
+          onPress={() => {
+            onDismiss(id);
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 6px 16px ${colors.softShadow}`,
+  },
+  errorToast: { backgroundColor: colors.danger },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+}));

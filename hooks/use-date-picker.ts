@@ -1,0 +1,28 @@
+import { createElement, useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DatePickerContext, type DatePickerProps } from '@/contexts/date-picker-context';
+
+/** Returns `openPicker` and the `picker` element, which the caller must render. */
+export function useDatePicker({ onConfirm, ...pickerProps }: Omit<DatePickerProps, 'onCancel'>) {
+  const component = useContext(DatePickerContext);
+  const [isOpen, setIsOpen] = useState(false);
+  if (!component) throw new Error('useDatePicker requires a DatePickerProvider ancestor.');
+
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  const picker =
+    isOpen &&
+    createElement(component, {
+      ...pickerProps,
+      onCancel: () => setIsOpen(false),
+      onConfirm: (value) => {
+        setIsOpen(false);
+        onConfirm(value);
+      },
+    });
+
+  return { openPicker, picker };
+}
