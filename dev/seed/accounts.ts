@@ -18,3 +18,6 @@ export const ACCOUNT_NAMES = Object.keys(SAMPLE_ACCOUNTS) as AccountName[];
 export function getAccountEmail(accountName: AccountName, copyId: string): string {
   return `${accountName.toLowerCase()}@${copyId}.trailmark.test`;
 }
+
+/** The `copyId` of the sample data that `npm run dev` seeds. */
+export const DEV_COPY_ID = 'dev';

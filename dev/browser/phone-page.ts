@@ -1,0 +1,68 @@
+import type { Browser, Page } from 'playwright-core';
+
+import type { PreviewOptions } from '@/dev/automation';
+import { PREVIEW_URL, TEST_ENVIRONMENT } from '@/dev/servers/environments';
+
+export const PHONE_MODELS = {
+  390: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  320: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+};
+export type PhoneWidth = keyof typeof PHONE_MODELS;
+
+const ACTION_TIMEOUT_MS = 30_000;
+/** The first request waits for Metro to build the bundle. */
+const NAVIGATION_TIMEOUT_MS = 300_000;
+
+const INTER_STYLE_BY_WEIGHT = {
+  400: 'Regular',
+  500: 'Medium',
+  600: 'SemiBold',
+  700: 'Bold',
+  800: 'ExtraBold',
+};
+
+/** Maps a family in react-native-web's system font stack to Inter, where Inter is installed. */
+const SYSTEM_FONT_CSS = Object.entries(INTER_STYLE_BY_WEIGHT)
+  .map(
+    ([weight, style]) =>
+      `@font-face { font-family: "Segoe UI"; font-weight: ${weight}; src: local("Inter-${style}"); }`,
+  )
+  .join('\n');
+
+const PREVIEW_OPTIONS: PreviewOptions = { environment: TEST_ENVIRONMENT, isPanelVisible: false };
+
+/** Opens the preview against the test servers, in a phone-sized page with its own storage. */
+export async function openPhonePage(
+  browser: Browser,
+  width: PhoneWidth,
+  onError: (message: string) => void,
+): Promise<Page> {
+  const { viewport, insets } = PHONE_MODELS[width];
+  const page = await browser.newPage({
+    viewport,
+    deviceScaleFactor: 2,
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  page.on('pageerror', (error) => onError(error.message));
+  page.on('console', (message) => message.type() === 'error' && onError(message.text()));
+
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // Leaves Metro's sockets unconnected, so that editing a file does not reload the page.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+  await page.addInitScript((options) => {
+    globalThis.trailmarkPreviewOptions = options;
+  }, PREVIEW_OPTIONS);
+  await page.addInitScript((css) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets = [styleSheet];
+  }, SYSTEM_FONT_CSS);
+
+  await page.goto(PREVIEW_URL);
+  return page;
+}

@@ -1,0 +1,51 @@
+import { initializeApp } from 'firebase/app';
+
+import { createAppServices } from '@/services/app-services';
+import { createDeviceDependencies } from '@/services/device/device-dependencies';
+import { createFirebaseBackend } from '@/services/firebase/firebase-backend';
+
+import type { DevControls } from './automation';
+import type { Environment } from './servers/environments';
+import type { PlatformAdapters } from './stand-ins/platform-adapters';
+import { SignalSwitch } from './stand-ins/signal-switch';
+import { createSwitchableNetwork } from './stand-ins/switchable-network';
+
+function createEmulatorBackend(adapters: PlatformAdapters, { projectId, ports }: Environment) {
+  return createFirebaseBackend({
+    app: initializeApp({ projectId, apiKey: 'emulator' }),
+    authPersistence: adapters.authPersistence,
+    emulators: {
+      host: adapters.serverHost,
+      authPort: ports.auth,
+      firestorePort: ports.firestore,
+      functionsPort: ports.functions,
+    },
+  });
+}
+
+/** Creates the app's services on the emulators of `environment`, with the stand-ins handed in. */
+export function createDevServices(adapters: PlatformAdapters, environment: Environment) {
+  const dependencies = {
+    ...createDeviceDependencies(),
+    ...adapters.standIns,
+    backend: createEmulatorBackend(adapters, environment),
+  };
+  const signalSwitch = new SignalSwitch(dependencies.storage);
+  const services = createAppServices({
+    ...dependencies,
+    ...createSwitchableNetwork(dependencies, signalSwitch),
+  });
+
+  const { account } = services;
+  const controls: DevControls = {
+    async signIn({ customToken, user }) {
+      await account.restore();
+      if (account.state.getState().status === 'signed_in') await account.signOut();
+      await account.signInWithToken(customToken, user);
+    },
+    setOffline: (isOffline) => signalSwitch.setOffline(isOffline),
+  };
+  return { adapters, services, signalSwitch, controls };
+}
+
+export type DevServices = ReturnType<typeof createDevServices>;

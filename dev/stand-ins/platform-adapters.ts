@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import {
+  browserLocalPersistence,
+  getReactNativePersistence,
+  type Persistence,
+} from 'firebase/auth';
+
+import { NativeDatePicker } from '@/components/ui/native-date-picker';
+import type { DatePickerComponent } from '@/contexts/date-picker-context';
+import { LOOPBACK_HOST } from '@/dev/servers/environments';
+import type { Dependencies } from '@/services/dependencies';
+
+import { BrowserDatePicker } from './browser-date-picker';
+import { browserFileGateway } from './browser-file-gateway';
+
+/** What differs between the dev app on a phone and its browser preview. */
+export interface PlatformAdapters {
+  /** The computer that runs `npm run dev`. */
+  serverHost: string;
+  authPersistence: Persistence;
+  datePicker: DatePickerComponent;
+  /** Replacements for the device dependencies that this platform lacks. */
+  standIns: Partial<Dependencies>;
+}
+
+export function createPhoneAdapters(): PlatformAdapters {
+  return {
+    serverHost: Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST,
+    authPersistence: getReactNativePersistence(AsyncStorage),
+    datePicker: NativeDatePicker,
+    standIns: {},
+  };
+}
+
+export function createBrowserAdapters(): PlatformAdapters {
+  return {
+    serverHost: window.location.hostname,
+    authPersistence: browserLocalPersistence,
+    datePicker: BrowserDatePicker,
+    standIns: { files: browserFileGateway },
+  };
+}
