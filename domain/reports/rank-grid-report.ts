@@ -23,10 +23,11 @@ const STYLES = `
   h1 { font-size: 15pt; }
   table { width: 100%; margin: 7pt 0; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
-  th, td { padding: 2pt 3pt; border: 0.5pt solid var(--line); line-height: ${LINE_HEIGHT}pt; }
+  th, td { padding: 2pt; border: 0.5pt solid var(--line); line-height: ${LINE_HEIGHT}pt; }
   thead th { border-bottom: 1.5pt solid var(--ink); font-size: 8pt; font-weight: 400; vertical-align: top; }
+  thead bdi { -webkit-hyphens: auto; hyphens: auto; }
   thead b { display: block; color: var(--primary); }
-  th:first-child { width: ${NAME_COLUMN_WIDTH}pt; font-size: 9pt; font-weight: 600; text-align: left; vertical-align: middle; }
+  th:first-child { width: ${NAME_COLUMN_WIDTH}pt; padding-left: 4pt; font-size: 9pt; font-weight: 600; text-align: left; vertical-align: middle; }
   td { height: ${MIN_ROW_HEIGHT}pt; text-align: center; }
   tbody tr:nth-child(even) { background: var(--tint); }
   footer { display: flex; justify-content: space-between; font-size: 8.5pt; }

@@ -44,9 +44,13 @@ function renderStage(view: SectionView, progress: YouthProgress, rank: Rank): Ma
   const percent =
     status === 'Passed' ? 100 : getRankProgress(progress, view.catalog, rank.id).percent;
   const showsPercent = status === 'Working on it' && percent !== null;
+  const promotion = progress.appliedRankChanges
+    .filter(({ changeType, fromRankId }) => changeType === 'promotion' && fromRankId === rank.id)
+    .at(-1);
+  const passedOn = status === 'Passed' && promotion ? ` ${formatReportDate(promotion.date)}` : '';
   return html`<div class="stage ${rank.id === progress.currentRankId && 'current'}">
     <b><bdi>${rank.name}</bdi></b>
-    <p class="muted">${status}${showsPercent && ` · ${percent}%`}</p>
+    <p class="muted">${status}${passedOn}${showsPercent && ` · ${percent}%`}</p>
     <div class="bar"><div style="width: ${percent ?? 0}%"></div></div>
   </div>`;
 }

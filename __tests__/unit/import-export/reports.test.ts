@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { correctRank } from '@/domain/commands/change-rank';
+import { correctRank, promoteYouth } from '@/domain/commands/change-rank';
 import { setYouthArchived } from '@/domain/commands/edit-roster';
 import { paginateGrid } from '@/domain/reports/grid-pagination';
 import { createHistoryCsv } from '@/domain/reports/history-csv';
@@ -30,6 +30,16 @@ async function readHistory(section, reportProgress = async () => {}) {
 describe('printed reports', () => {
   test('the youth report shows progress with its dates', () => {
     expect(getYouthHtml(createRecordedSection())).toMatch(/1 of 8 done.*Done · Jan 4, 2027/s);
+  });
+
+  test('the youth report gives the date of a promotion', () => {
+    const ranks = [
+      { name: 'Bronze', requirementTitles: ['Swim'] },
+      { name: 'Silver', requirementTitles: [] },
+    ];
+    const section = createRecordedSection({}, { ranks });
+    section.runCommand(promoteYouth(section.youthId, section.rankId));
+    expect(getYouthHtml(section)).toContain('Passed Jan 11, 2027');
   });
 
   test('markup in a note stays text', () => {
