@@ -51,7 +51,7 @@ function describeQuestion(question: ParseQuestion): string {
 async function printRoster(): Promise<void> {
   const { path, today, sheet, 'date-order': dateOrder } = readArguments();
   // npm runs scripts in the package root; INIT_CWD is the caller's directory.
-  const absolutePath = resolve(process.env.INIT_CWD ?? '', path);
+  const absolutePath = resolve(String(process.env.INIT_CWD ?? ''), path);
   const { size } = await stat(absolutePath);
   if (size > MAX_ROSTER_BYTE_COUNT) throw new Error(REFUSAL_MESSAGES.too_large);
 

@@ -53,6 +53,14 @@ function readInEveryOrder(date: IsoDate | null): DateReadings {
   return { day_first: date, month_first: date, year_first: date };
 }
 
+/** Undoes a number format that a spreadsheet gave to a date such as 20160503. */
+function removeNumberFormat(text: string): string {
+  if (/^\d{1,2}([,.' ]\d{3})+$/.test(text)) return text.replace(/\D/g, '');
+  // With fewer digits, the exponent form has lost part of the date.
+  if (/^\d[.,]\d{7}0*e\+?0?7$/.test(text)) return text.replace(/\D/g, '').slice(0, 8);
+  return text.replace(/^(\d{8})[.,]0+$/, '$1');
+}
+
 /** Returns the groups of digits, with `YYYYMMDD` and `DDMMYYYY` split into three. */
 function listNumbers(text: string): string[] {
   const compactMatch =
@@ -62,7 +70,9 @@ function listNumbers(text: string): string[] {
 
 export function parseDate(cell: string, today: IsoDate): DateReadings {
   if (cell.length > MAX_DATE_LENGTH) return readInEveryOrder(null);
-  const text = foldText(cell.normalize('NFKC')).replace(TIME_SUFFIX_PATTERN, '');
+  const text = removeNumberFormat(
+    foldText(cell.normalize('NFKC')).replace(TIME_SUFFIX_PATTERN, ''),
+  );
 
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     const serialTime = SPREADSHEET_EPOCH + parseInt(text, 10) * DAY_MS;

@@ -54,6 +54,8 @@ interface RowValues extends Omit<RosterRow, 'birthDate'> {
 }
 
 const MAX_LABEL_LENGTH = 80;
+/** The replacement character, or a control character other than white space. */
+const UNREADABLE_CHARACTER_PATTERN = /\ufffd|(?!\s)\p{Cc}/u;
 
 const textFieldsSchema = z.object({
   firstName: firstNameSchema,
@@ -90,7 +92,8 @@ function validateRow(row: RowValues, dateOrder: DateOrder, today: IsoDate): Rost
   if (!firstName && !lastName) return 'No name';
   if (!firstName) return 'No first name';
   if (!lastName) return 'No last name';
-  if (`${firstName}${lastName}`.includes('\ufffd')) return 'The name has unreadable letters';
+  if (UNREADABLE_CHARACTER_PATTERN.test(firstName + lastName))
+    return 'The name has unreadable letters';
 
   const textFields = textFieldsSchema.safeParse(row);
   if (!textFields.success) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatCatalogText, listRankDrafts } from '@/domain/catalog-text/format-catalog';
 import { importCatalog } from '@/domain/catalog-text/import-catalog';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setYouthArchived } from '@/domain/commands/edit-roster';
 import { createRosterCsv } from '@/domain/reports/roster-csv';

@@ -49,11 +49,22 @@ describe('full names', () => {
   });
 });
 
+test.each(['Zo\ufffd', '\u001b[32mZoé'])('the damaged name %j is left out', (firstName) => {
+  const { tables } = readRosterText(`Name,DOB\n${firstName} Côté,2016-05-03`);
+  expect(parseRosterRows(tables[0], {}, TODAY).skipped[0].reason).toBe(
+    'The name has unreadable letters',
+  );
+});
+
 describe('birth dates', () => {
   test.each([
     '2013-11-23',
     '2013/11/23',
     '20131123',
+    '20131123.0',
+    '20,131,123',
+    '20 131 123',
+    '2.0131123E+07',
     '23112013',
     '2013-11-23T00:00:00Z',
     '11/23/2013 12:00:00 AM',
@@ -69,7 +80,7 @@ describe('birth dates', () => {
     expect(listBirthDates(parseDates([cell]))).toEqual(['2013-11-23']);
   });
 
-  test.each(['2014-02-30', '2014', 'June 2014', '13/13/2014', 'unknown'])(
+  test.each(['2014-02-30', '2014', 'June 2014', '13/13/2014', '2.01311E+07', 'unknown'])(
     'leaves out %s',
     (cell) => {
       expect(parseDates([cell]).skipped[0].reason).toBe(`“${cell}” cannot be read as a date`);
