@@ -35,7 +35,6 @@ export const SIZE = {
 
 export const DURATION_MS = {
   transition: 200,
-  skeletonPulse: 1400,
   confetti: 1800,
   toast: 4000,
   longToast: 8000,
