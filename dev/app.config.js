@@ -2,19 +2,10 @@ const path = require('node:path');
 
 const { getConfig } = require('expo/config');
 
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = getConfig(
-  path.resolve(__dirname, '..'),
-  { skipPlugins: true },
-).exp;
-
 /** The runtime part of the store configuration, with the browser preview added. */
-module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro' },
+module.exports = ({ projectRoot }) => {
+  const storeConfig = getConfig(path.dirname(projectRoot), { skipPlugins: true }).exp;
+  const { name, slug, scheme, version, orientation, userInterfaceStyle } = storeConfig;
+  const platforms = [...storeConfig.platforms, 'web'];
+  return { name, slug, scheme, version, orientation, userInterfaceStyle, platforms };
 };

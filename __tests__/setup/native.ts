@@ -1,4 +1,7 @@
+import * as mockCrypto from 'node:crypto';
+
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { NODE_GLOBALS } from './node-globals';
 
@@ -6,15 +9,19 @@ for (const [name, value] of Object.entries(NODE_GLOBALS)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// The preset reports version 1000, for which React Navigation selects a deprecated API.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
 configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 jest.mock('expo-font', () => ({
@@ -25,7 +32,7 @@ jest.mock('expo-font', () => ({
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
-  getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),
-  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+  randomUUID: () => mockCrypto.randomUUID(),
+  getRandomBytes: (byteCount) => new Uint8Array(mockCrypto.randomBytes(byteCount)),
+  getRandomValues: (array) => mockCrypto.randomFillSync(array),
 }));

@@ -13,6 +13,8 @@ const ACTION_TIMEOUT_MS = 30_000;
 /** The first request waits for Metro to build the bundle. */
 const NAVIGATION_TIMEOUT_MS = 300_000;
 
+const MAX_ERROR_LENGTH = 600;
+
 const INTER_STYLE_BY_WEIGHT = {
   400: 'Regular',
   500: 'Medium',
@@ -30,6 +32,17 @@ const SYSTEM_FONT_CSS = Object.entries(INTER_STYLE_BY_WEIGHT)
   .join('\n');
 
 const PREVIEW_OPTIONS: PreviewOptions = { environment: TEST_ENVIRONMENT, isPanelVisible: false };
+
+async function loadPreview(page: Page): Promise<void> {
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/\.bundle\?/, { timeout: NAVIGATION_TIMEOUT_MS }),
+    page.goto(PREVIEW_URL),
+  ]);
+  if (bundleResponse.ok()) return;
+  // The browser discards the body of a failed script, which holds Metro's error message.
+  const metroError = await (await fetch(bundleResponse.url())).text();
+  throw new Error(`Metro could not bundle the app: ${metroError.slice(0, MAX_ERROR_LENGTH)}`);
+}
 
 /** Opens the preview against the test servers, in a phone-sized page with its own storage. */
 export async function openPhonePage(
@@ -63,6 +76,6 @@ export async function openPhonePage(
     document.adoptedStyleSheets = [styleSheet];
   }, SYSTEM_FONT_CSS);
 
-  await page.goto(PREVIEW_URL);
+  await loadPreview(page);
   return page;
 }

@@ -22,7 +22,7 @@ function isExecutable(filePath: string): boolean {
 
 /** Returns the absolute path of `name` on PATH, or throws an error that says how to install it. */
 export function findExecutable(name: keyof typeof INSTALL_HINTS): string {
-  const executablePath = (process.env.PATH ?? '')
+  const executablePath = String(process.env.PATH)
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find(isExecutable);
