@@ -57,6 +57,8 @@ export class NetworkLink {
 
   private track(socket: Socket) {
     this.sockets.add(socket);
-    return socket.on('close', () => this.sockets.delete(socket)).on('error', () => socket.destroy());
+    return socket
+      .on('close', () => this.sockets.delete(socket))
+      .on('error', () => socket.destroy());
   }
 }

@@ -8,7 +8,10 @@ import type { Command } from '@/domain/commands/command';
 import { createAppServices, type AppServices } from '@/services/app-services';
 import type { Dependencies } from '@/services/dependencies';
 import { Emitter } from '@/services/emitter';
-import { createFirebaseBackend, type EmulatorAddresses } from '@/services/firebase/firebase-backend';
+import {
+  createFirebaseBackend,
+  type EmulatorAddresses,
+} from '@/services/firebase/firebase-backend';
 
 import { createAuthPersistence } from './auth-persistence';
 import { FakeFileGateway } from './fake-file-gateway';

@@ -72,7 +72,13 @@ test('a youth who was added and then edited offline arrives with the edit', asyn
   const device = await createSignedInDevice(coordinator);
   device.goOffline();
   const birthDate = `${new Date().getFullYear() - 11}-01-01`;
-  const draft = { firstName: 'Mei', lastName: 'Chen', birthDate, patrolName: '', rankId: newcomer.id };
+  const draft = {
+    firstName: 'Mei',
+    lastName: 'Chen',
+    birthDate,
+    patrolName: '',
+    rankId: newcomer.id,
+  };
   const [{ id }] = await device.save(sectionId, addYouth([draft]));
   await device.save(sectionId, editYouth(id, { patrolName: 'Otters' }));
 
@@ -151,7 +157,9 @@ describe('when Firebase ends the sign-in', () => {
     device.goOffline();
     await device.save(troop.sectionId, recordProgress(troop.target, { state: 'done' }));
     await device.services.backend.signOut();
-    await waitUntil(() => expect(device.services.account.state.getState().status).toBe('signed_out'));
+    await waitUntil(() =>
+      expect(device.services.account.state.getState().status).toBe('signed_out'),
+    );
     device.goOnline();
     return { troop, device };
   }
@@ -183,7 +191,9 @@ test('a first sign-in without a connection is refused with its own reason', asyn
   const device = await TestDevice.create();
   device.goOffline();
 
-  await expect(device.services.account.requestSignInCode('maya@trailmark.test')).rejects.toMatchObject({
+  await expect(
+    device.services.account.requestSignInCode('maya@trailmark.test'),
+  ).rejects.toMatchObject({
     reason: 'sign_in_unreachable',
   });
 });

@@ -1,0 +1,7 @@
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps } from '@/contexts/date-picker-context';
+
+export function TestDatePicker({ onConfirm }: DatePickerProps) {
+  return <TextInput aria-label="Picker value" onChangeText={onConfirm} />;
+}

@@ -1,0 +1,74 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { RecoveryScreen } from '@/components/shell/recovery-screen';
+import { SystemAppearance } from '@/components/shell/system-appearance';
+import { DialogHost } from '@/components/ui/dialog-host';
+import { NativeDatePicker } from '@/components/ui/native-date-picker';
+import { ToastHost } from '@/components/ui/toast-host';
+import { DatePickerProvider, type DatePickerComponent } from '@/contexts/date-picker-context';
+import { DialogProvider } from '@/contexts/dialog-context';
+import { ServicesContext } from '@/contexts/services-context';
+import { ThemeProvider } from '@/contexts/theme-context';
+import { ToastProvider } from '@/contexts/toast-context';
+import { useAppFonts } from '@/hooks/use-app-fonts';
+import { useInviteLinks } from '@/hooks/use-invite-links';
+import { useAccountState, usePreference, useServices } from '@/hooks/use-services';
+import type { AppServices } from '@/services/app-services';
+
+import { AccountSwitch } from './navigation/account-switch';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  services: AppServices;
+  datePicker?: DatePickerComponent;
+}
+
+export function App({ services, datePicker = NativeDatePicker }: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <DatePickerProvider component={datePicker}>
+            <AppContent />
+          </DatePickerProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent() {
+  const { account } = useServices();
+  const { status } = useAccountState();
+  const areFontsReady = useAppFonts();
+  const [themePreference] = usePreference('theme');
+  const [, setLastSectionId] = usePreference('lastSectionId');
+  useInviteLinks();
+
+  useEffect(() => void account.restore(), [account]);
+  useEffect(() => {
+    if (areFontsReady && status !== 'loading') SplashScreen.hide();
+  }, [areFontsReady, status]);
+
+  if (!areFontsReady) return null;
+  return (
+    <ThemeProvider preference={themePreference}>
+      <SystemAppearance />
+      <ToastProvider>
+        <DialogProvider>
+          {/* Restarts on the section picker, in case the last section caused the error. */}
+          <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => setLastSectionId(null)}>
+            <AccountSwitch />
+          </ErrorBoundary>
+          <ToastHost />
+          <DialogHost />
+        </DialogProvider>
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,18 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+
+export const SHEET_OPTIONS: StackNavigationOptions = {
+  presentation: 'transparentModal',
+  // `Sheet` has its own entrance and drag gesture.
+  animation: 'none',
+  gestureEnabled: false,
+};
+
+export function useStackOptions(): StackNavigationOptions {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'fade' : 'default',
+    cardStyle: { flex: 1 },
+  };
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { createAppServices } from '@/services/app-services';
+import { createDeviceDependencies } from '@/services/device/device-dependencies';
+import { createProductionBackend } from '@/services/firebase/production-backend';
+
+const services = createAppServices({
+  ...createDeviceDependencies(),
+  backend: createProductionBackend(),
+});
+
+registerRootComponent(() => createElement(App, { services }));
