@@ -1,0 +1,14 @@
+import type { SectionView } from './section-view';
+
+export const SETUP_STEPS = ['ranks', 'youth', 'leaders'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
+/** Counts archived items and removed leaders, so that a completed step stays completed. */
+export function listCompletedSetupSteps(view: SectionView): SetupStep[] {
+  const isCompletedByStep = {
+    ranks: view.ranks.length > 0,
+    youth: view.youth.length > 0,
+    leaders: view.members.some(({ role }) => role === 'leader'),
+  };
+  return SETUP_STEPS.filter((step) => isCompletedByStep[step]);
+}
