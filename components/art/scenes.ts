@@ -32,6 +32,19 @@ function drawSkyDetails(options: SceneOptions, x: number, y: number): Layer[] {
   return [drawStars(options), ...moon];
 }
 
+/** The top of the welcome sky, behind the wordmark. */
+export function drawHighSky(options: SceneOptions): Layer[] {
+  const { width, height, scheme } = options;
+  if (scheme === 'dark') return [drawStars(options)];
+  return drawSprites(
+    [
+      { name: 'cloud', centerX: width * 0.08, bottom: height * 0.5, scale: 5 },
+      { name: 'cloud', centerX: width * 0.86, bottom: height * 0.35, scale: 4 },
+    ],
+    scheme,
+  );
+}
+
 export function drawWelcomeScene(options: SceneOptions): Layer[] {
   const { width, height: bottom, scheme } = options;
   const colors = SCENE_COLORS[scheme];
@@ -49,7 +62,11 @@ export function drawWelcomeScene(options: SceneOptions): Layer[] {
       colors,
     ),
     ...drawMountain({ peakX, peakY, bottom, snowRowCount }, colors),
-    drawGround(colors.ridge, bounds, (x) => meadowTop - scale * (11 + 3 * Math.cos(x / 33))),
+    drawGround(
+      colors.ridge,
+      bounds,
+      (x) => meadowTop - (bottom / 70) * (scale + 3 + 3 * Math.cos(x / 33)),
+    ),
     drawGround(colors.meadow, bounds, (x) => meadowTop + 5 * Math.sin(x / 45)),
     drawGround(colors.grass, bounds, () => bottom - 5 * scale),
     ...drawSprites(
@@ -97,7 +114,7 @@ export function drawTrailBackdrop(options: SceneOptions): Layer[] {
   const { width, height: bottom, scheme } = options;
   const colors = SCENE_COLORS[scheme];
   return [
-    ...drawSkyDetails(options, width * 0.12, 28),
+    ...drawSkyDetails(options, width * 0.17, 18),
     ...drawMountain({ peakX: width * 0.32, peakY: 35, bottom, snowRowCount: 2 }, colors),
     ...drawMountain({ peakX: width * 0.74, peakY: 0, bottom, snowRowCount: 6 }, colors),
   ];

@@ -10,11 +10,12 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { snapToCell } from './layers';
 import { PixelCanvas } from './pixel-canvas';
-import { drawWelcomeScene } from './scenes';
+import { drawHighSky, drawWelcomeScene } from './scenes';
 import { Sky } from './sky';
 
-const MIN_LANDSCAPE_HEIGHT = 170;
+const MIN_LANDSCAPE_HEIGHT = 200;
 const MAX_LANDSCAPE_HEIGHT = 350;
+const HIGH_SKY_HEIGHT = 100;
 /** The window height that the wordmark and the sign-in form need. */
 const RESERVED_HEIGHT = 470;
 
@@ -29,6 +30,7 @@ export function WelcomeScene() {
   const isKeyboardVisible = useKeyboardVisibility();
   const freeHeight = snapToCell(windowHeight - RESERVED_HEIGHT);
   const height = Math.min(Math.max(freeHeight, MIN_LANDSCAPE_HEIGHT), MAX_LANDSCAPE_HEIGHT);
+  const hasHighSky = !isKeyboardVisible && height === MAX_LANDSCAPE_HEIGHT;
   const layers = useMemo(
     () => drawWelcomeScene({ width, height, scheme }),
     [width, height, scheme],
@@ -36,6 +38,14 @@ export function WelcomeScene() {
 
   return (
     <Sky style={styles.sky}>
+      {hasHighSky && (
+        <PixelCanvas
+          layers={drawHighSky({ width, height: HIGH_SKY_HEIGHT, scheme })}
+          width={width}
+          height={HIGH_SKY_HEIGHT}
+          style={styles.highSky}
+        />
+      )}
       <Column style={styles.titles}>
         <PixelHeading
           size="logo"
@@ -57,6 +67,7 @@ export function WelcomeScene() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   sky: { flexGrow: 1 },
+  highSky: { marginBottom: -HIGH_SKY_HEIGHT * 0.6 },
   titles: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
   wordmark: {
     textShadowColor: colors.logoShadow,

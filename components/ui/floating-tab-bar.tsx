@@ -25,6 +25,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
@@ -70,6 +71,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: 0,
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
+  },
+  // Hides the rows that would otherwise show in the gap under the bar.
+  backdrop: {
+    position: 'absolute',
+    top: SIZE.tabBar / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

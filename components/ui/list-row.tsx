@@ -9,6 +9,9 @@ import { Icon, type IconName } from './icon';
 import { Row } from './row';
 import { Touchable } from './touchable';
 
+/** Trailing content wraps under the text rather than narrowing it below this width. */
+const MIN_TEXT_WIDTH = 128;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -49,24 +52,26 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       {leading}
-      <Column gap="xxs" isFlexible>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : undefined}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
+      <Row gap="xs" isWrapping style={styles.body}>
+        <Column gap="xxs" style={styles.text}>
+          <AppText variant="bodyStrong" color={isDestructive ? 'danger' : undefined}>
+            {title}
           </AppText>
-        )}
-        {children}
-      </Column>
-      {!!trailing && <Row style={styles.trailing}>{trailing}</Row>}
+          {!!subtitle && (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </Column>
+        {!!trailing && <Row style={styles.trailing}>{trailing}</Row>}
+      </Row>
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
   );
 
   return (
-    <Row gap="xxs">
+    <Row gap="xxs" style={!!leadingControl && styles.rowWithLeadingControl}>
       {leadingControl}
       {onPress ? (
         <Touchable
@@ -97,5 +102,9 @@ const styles = StyleSheet.create({
     minHeight: SIZE.row,
     paddingVertical: SPACING.sm,
   },
-  trailing: { maxWidth: '45%' },
+  // Aligns the visible part of the control, not its touch target, with the card's padding.
+  rowWithLeadingControl: { marginLeft: -SPACING.sm },
+  body: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  trailing: { maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { SPACING } from '@/constants/layout';
 import { addDaysToDate } from '@/domain/dates';
 import type { IsoDate } from '@/domain/documents';
 import { useDatePicker } from '@/hooks/use-date-picker';
@@ -28,7 +29,7 @@ export function RecentDateField({ value, today, onChange, error }: RecentDateFie
 
   return (
     <Field label="Date" error={error}>
-      <Row gap="xs" isWrapping>
+      <Row gap="xxs" isWrapping style={{ columnGap: SPACING.sm }}>
         <Chip label="Today" isSelected={value === today} onPress={() => onChange(today)} />
         <Chip
           label="Yesterday"

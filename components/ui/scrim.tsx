@@ -9,8 +9,12 @@ export function Scrim({ onPress }: { onPress: () => void }) {
     <Pressable
       aria-hidden
       accessible={false}
+      tabIndex={-1}
       onPress={() => onPress()}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.scrim, outlineWidth: 0, outlineStyle: 'solid' },
+      ]}
     />
   );
 }

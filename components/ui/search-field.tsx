@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SIZE } from '@/constants/layout';
+import { BORDER_WIDTH, SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -42,18 +42,21 @@ export function SearchField({ value, onChangeText, label = 'Search', style }: Se
         style={[inputStyles.text, styles.input]}
       />
       {value !== '' && (
-        <IconButton
-          icon="close"
-          label="Clear search"
-          color="textMuted"
-          onPress={() => onChangeText('')}
-        />
+        <View style={styles.clearButton}>
+          <IconButton
+            icon="close"
+            label="Clear search"
+            color="textMuted"
+            onPress={() => onChangeText('')}
+          />
+        </View>
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { paddingRight: 0 },
-  input: { flex: 1, width: 0, minHeight: SIZE.touchTarget, padding: 0 },
+  box: { minHeight: SIZE.touchTarget, paddingLeft: SPACING.sm, paddingRight: 0 },
+  clearButton: { marginVertical: -BORDER_WIDTH.regular },
+  input: { flex: 1, width: 0, alignSelf: 'stretch', padding: 0 },
 });

@@ -15,6 +15,14 @@ import { GroupLabel } from './group-label';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
+declare module 'react-native-swipe-list-view' {
+  // The library's types predate React 18, which made `children` an explicit prop.
+  interface IPropsSwipeRow<T> {
+    children: [hiddenRow: ReactElement, visibleRow: ReactElement];
+    item: T;
+  }
+}
+
 export interface SwipeAction {
   label: string;
   icon: IconName;
@@ -84,6 +92,7 @@ export function SwipeList<Item>({
         const action = getAction(item);
         return (
           <SwipeRow
+            item={item}
             disableRightSwipe
             disableLeftSwipe={!action}
             disableHiddenLayoutCalculation

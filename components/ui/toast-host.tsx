@@ -17,7 +17,12 @@ export function ToastHost() {
   return (
     <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.container]}>
       {toast && (
-        <View style={{ marginBottom: insets.bottom + SIZE.toastClearance * footerScale }}>
+        <View
+          style={{
+            marginBottom: insets.bottom + SIZE.toastClearance * footerScale,
+            pointerEvents: toast.action ? 'auto' : 'none',
+          }}
+        >
           <ToastView key={toast.id} toast={toast} onDismiss={dismissToast} />
         </View>
       )}
