@@ -59,7 +59,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
-      backgroundColor: PRIMARY_COLOR,
+      backgroundColor: LIGHT_BACKGROUND_COLOR,
     },
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',

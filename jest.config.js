@@ -16,6 +16,7 @@ const NATIVE_PACKAGES = [
 ];
 
 const sharedOptions = {
+  setupFilesAfterEnv: ['<rootDir>/__tests__/setup/long-timers.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/functions/lib/', '<rootDir>/dev/.data/', '<rootDir>/dist/'],
 };
@@ -55,7 +56,10 @@ function createNativeProject(displayName, preset) {
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
     ],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/setup/native.ts'],
+    setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
+      '<rootDir>/__tests__/setup/native.ts',
+    ],
   };
 }
 

@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase/app';
 
+import { AppError } from '@/domain/errors';
 import { createAppServices } from '@/services/app-services';
 import { createDeviceDependencies } from '@/services/device/device-dependencies';
 import { createFirebaseBackend } from '@/services/firebase/firebase-backend';
@@ -39,6 +40,7 @@ export function createDevServices(adapters: PlatformAdapters, environment: Envir
   const { account } = services;
   const controls: DevControls = {
     async signIn({ customToken, user }) {
+      if (signalSwitch.isOffline()) throw new AppError('unreachable');
       await account.restore();
       if (account.state.getState().status === 'signed_in') await account.signOut();
       await account.signInWithToken(customToken, user);
