@@ -13,7 +13,7 @@ export const DEVICE_TIME_ZONE: TimeZone = {
   getUtcOffsetMs: (time) => -new Date(time).getTimezoneOffset() * MINUTE_MS,
 };
 
-export interface LocalTime {
+interface LocalTime {
   date: IsoDate;
   timeOfDay: TimeOfDay;
 }

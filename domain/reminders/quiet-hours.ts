@@ -1,5 +1,5 @@
 import { addDaysToDate, HOUR_MS } from '@/domain/dates';
-import type { EpochMs, ReminderSetting } from '@/domain/documents';
+import type { EpochMs, ReminderSetting, TimeOfDay } from '@/domain/documents';
 
 import { fromLocalTime, toLocalTime, type TimeZone } from './local-time';
 
@@ -19,7 +19,7 @@ export function isInQuietHours(time: EpochMs, quietHours: QuietHours, zone: Time
 }
 
 /** Returns the first instant at or after `time` whose local time is `timeOfDay`. */
-function findNextOccurrence(time: EpochMs, timeOfDay: string, zone: TimeZone): EpochMs {
+function findNextOccurrence(time: EpochMs, timeOfDay: TimeOfDay, zone: TimeZone): EpochMs {
   const { date } = toLocalTime(time, zone);
   const occurrence = fromLocalTime({ date, timeOfDay }, zone);
   return occurrence >= time
@@ -28,7 +28,7 @@ function findNextOccurrence(time: EpochMs, timeOfDay: string, zone: TimeZone): E
 }
 
 /** Returns `time` if it is outside the quiet hours, and otherwise their end. */
-export function skipQuietHours(time: EpochMs, quietHours: QuietHours, zone: TimeZone): EpochMs {
+function skipQuietHours(time: EpochMs, quietHours: QuietHours, zone: TimeZone): EpochMs {
   let allowedTime = time;
   // Repeats only if a daylight-saving change skips the whole period outside the quiet hours.
   while (isInQuietHours(allowedTime, quietHours, zone)) {

@@ -1,3 +1,4 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
@@ -18,7 +19,11 @@ async function deleteAuthUser(userId: string, { database, auth }: ServerContext)
     await database.signInCodes.doc(emailHash).delete();
     await deleteRateLimits(database, emailHash);
   }
-  await auth.deleteUser(userId);
+  await auth.deleteUser(userId).catch((error: unknown) => {
+    const wasDeletedConcurrently =
+      error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
+    if (!wasDeletedConcurrently) throw error;
+  });
 }
 
 /**
