@@ -1,0 +1,99 @@
+import type { Catalog } from '@/domain/catalog';
+import {
+  getSyncState,
+  type EpochMs,
+  type RankChange,
+  type SyncState,
+  type Youth,
+} from '@/domain/documents';
+import { getRecordedAt } from '@/domain/history';
+import type { RevisionOutcome } from '@/domain/progress-record';
+
+interface FeedItemBase {
+  /** The id of the revision, the rank change or the record group. */
+  key: string;
+  recordedAt: EpochMs;
+  authorId: string;
+  syncState: SyncState;
+}
+
+export interface RecordItem extends FeedItemBase, RevisionOutcome {
+  type: 'record';
+  youth: Youth;
+  requirementTitle: string;
+}
+
+/** Two or more revisions of one save: many youth, or many requirements of one youth. */
+export interface GroupItem extends FeedItemBase {
+  type: 'group';
+  records: readonly [RecordItem, ...RecordItem[]];
+  isSingleYouth: boolean;
+}
+
+export interface RankChangeItem extends FeedItemBase {
+  type: 'rank_change';
+  youth: Youth;
+  change: RankChange;
+}
+
+export type FeedItem = RecordItem | GroupItem | RankChangeItem;
+
+/** An outcome is rebuilt when its youth or the catalog changes, so it determines the whole item. */
+const itemByOutcome = new WeakMap<RevisionOutcome, RecordItem>();
+
+export function getRequirementTitle(catalog: Catalog | undefined, requirementId: string): string {
+  return catalog?.requirementById.get(requirementId)?.title ?? 'a requirement';
+}
+
+export function getRankName(catalog: Catalog | undefined, rankId: string): string {
+  return catalog?.rankById.get(rankId)?.name ?? 'another rank';
+}
+
+/** An unchanged item keeps its identity. */
+export function getRecordItem(
+  outcome: RevisionOutcome,
+  youth: Youth,
+  catalog: Catalog,
+): RecordItem {
+  const { revision } = outcome;
+  const item = itemByOutcome.get(outcome) ?? {
+    ...outcome,
+    type: 'record',
+    key: revision.id,
+    recordedAt: getRecordedAt(revision),
+    authorId: revision.authorId,
+    syncState: getSyncState(revision),
+    youth,
+    requirementTitle: getRequirementTitle(catalog, revision.requirementId),
+  };
+  itemByOutcome.set(outcome, item);
+  return item;
+}
+
+export function createRankChangeItem(change: RankChange, youth: Youth): RankChangeItem {
+  return {
+    type: 'rank_change',
+    key: change.id,
+    recordedAt: getRecordedAt(change),
+    authorId: change.authorId,
+    syncState: getSyncState(change),
+    youth,
+    change,
+  };
+}
+
+const SYNC_STATES_BY_SEVERITY = ['failed', 'pending'] as const;
+
+export function createGroupItem(key: string, records: GroupItem['records']): GroupItem {
+  const [{ authorId, youth }] = records;
+  const hasState = (state: SyncState) => records.some(({ syncState }) => syncState === state);
+  return {
+    type: 'group',
+    key,
+    recordedAt: Math.max(...records.map(({ recordedAt }) => recordedAt)),
+    authorId,
+    syncState: SYNC_STATES_BY_SEVERITY.find(hasState) ?? 'synced',
+    records,
+    isSingleYouth: records.every((record) => record.youth.id === youth.id),
+  };
+}

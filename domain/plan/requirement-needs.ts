@@ -1,0 +1,49 @@
+import { listActiveRequirements } from '@/domain/catalog';
+import type { Rank, Requirement } from '@/domain/documents';
+import type { SectionView } from '@/domain/section-view';
+import { isRequirementDone, type YouthProgress } from '@/domain/youth-progress';
+
+/** The counts of one requirement, over the active youth whose current rank holds it. */
+export interface RequirementNeed {
+  requirement: Requirement;
+  rank: Rank;
+  youthCount: number;
+  doneCount: number;
+  needCount: number;
+}
+
+export function listYouthInRank(view: SectionView, rankId: string): YouthProgress[] {
+  return view.activeYouth.filter(({ currentRankId }) => currentRankId === rankId);
+}
+
+/** Returns the active ranks, and any archived rank that an active youth still holds. */
+export function listPlanRanks(view: SectionView): Rank[] {
+  return view.catalog.allRanks.filter(
+    (rank) => !rank.archived || listYouthInRank(view, rank.id).length > 0,
+  );
+}
+
+/** Returns one entry per active requirement of `rank`, in catalog order. */
+export function listRankNeeds(view: SectionView, rank: Rank): RequirementNeed[] {
+  const youth = listYouthInRank(view, rank.id);
+  const youthCount = youth.length;
+  return listActiveRequirements(view.catalog, rank.id).map((requirement) => {
+    const doneCount = youth.filter((progress) =>
+      isRequirementDone(progress, requirement.id),
+    ).length;
+    return { requirement, rank, youthCount, doneCount, needCount: youthCount - doneCount };
+  });
+}
+
+/**
+ * Returns every requirement of `rank`, or with null every requirement that a youth needs. The most
+ * needed is first, and ties stay in catalog order.
+ */
+export function listMostNeeded(view: SectionView, rank: Rank | null): RequirementNeed[] {
+  const needs = rank
+    ? listRankNeeds(view, rank)
+    : listPlanRanks(view)
+        .flatMap((planRank) => listRankNeeds(view, planRank))
+        .filter(({ needCount }) => needCount > 0);
+  return needs.sort((left, right) => right.needCount - left.needCount);
+}
