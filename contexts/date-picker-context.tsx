@@ -1,15 +1,15 @@
 import { createContext, type ComponentType, type ReactNode } from 'react';
 
-import type { IsoDate, TimeOfDay } from '@/domain/documents';
+import type { IsoDate } from '@/domain/documents';
 
 export interface DatePickerProps {
   mode: 'date' | 'time';
   title: string;
   /** `YYYY-MM-DD` in date mode and `HH:mm` in time mode, as is the argument of `onConfirm`. */
-  value: IsoDate | TimeOfDay;
+  value: string;
   minDate?: IsoDate;
   maxDate?: IsoDate;
-  onConfirm: (value: IsoDate | TimeOfDay) => void;
+  onConfirm: (value: string) => void;
   onCancel: () => void;
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BORDER_WIDTH, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -22,7 +23,12 @@ export function Footer({ children, hint, isRaised }: FooterProps) {
   return (
     <View style={[styles.footer, isRaised && styles.raisedFooter, { paddingBottom }]}>
       {!!hint && (
-        <AppText variant="caption" color="textMuted" isCentered>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.pixel}
+          isCentered
+        >
           {hint}
         </AppText>
       )}

@@ -41,8 +41,7 @@ type ForwardedProps<Item> = Pick<
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
-  | 'refreshing'
-  | 'onRefresh'
+  | 'refreshControl'
   | 'onEndReached'
 >;
 
