@@ -13,6 +13,8 @@ const preferencesSchema = z.object({
   lastSectionId: z.string().nullable().catch(null),
   /** The code of an invite link that the user has opened and not yet used. */
   pendingInviteCode: z.string().nullable().catch(null),
+  /** The sections whose set-up checklist the user has hidden. */
+  dismissedChecklistSectionIds: z.array(z.string()).catch([]),
 });
 export type PreferenceValues = z.output<typeof preferencesSchema>;
 
