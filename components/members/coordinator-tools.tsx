@@ -1,0 +1,77 @@
+import { Badge } from '@/components/ui/badge';
+import { LabeledGroup } from '@/components/ui/labeled-group';
+import { ListCard } from '@/components/ui/list-card';
+import { listActiveRequirements, type Catalog } from '@/domain/catalog';
+import { listLeaderFollowUps, listLeaders } from '@/domain/members';
+import { formatCount } from '@/domain/text';
+import { useSection } from '@/hooks/use-section';
+import { useToday } from '@/hooks/use-today';
+import { joinDetails } from '@/utils/format-name';
+
+import { ToolRow } from './tool-row';
+
+interface CoordinatorToolsProps {
+  onOpenCatalog: () => void;
+  onOpenMembers: () => void;
+  onOpenRosterImport: () => void;
+  onOpenArchivedYouth: () => void;
+}
+
+function describeCatalog(catalog: Catalog): string {
+  const ranks = catalog.activeRanks;
+  if (ranks.length === 0) return 'No ranks yet';
+  const requirements = ranks.flatMap(({ id }) => listActiveRequirements(catalog, id));
+  return joinDetails([
+    formatCount(ranks.length, 'rank'),
+    formatCount(requirements.length, 'requirement'),
+  ]);
+}
+
+export function CoordinatorTools(props: CoordinatorToolsProps) {
+  const view = useSection();
+  const leaderCount = listLeaders(view).length;
+  const overdueCount = listLeaderFollowUps(view, useToday()).filter(
+    ({ isOverdue }) => isOverdue,
+  ).length;
+  const archivedCount = view.allYouth.length - view.activeYouth.length;
+
+  return (
+    <LabeledGroup label="Manage">
+      <ListCard>
+        <ToolRow
+          icon="military-tech"
+          tone="yellow"
+          title="Ranks and requirements"
+          subtitle={describeCatalog(view.catalog)}
+          onPress={props.onOpenCatalog}
+        />
+        <ToolRow
+          icon="groups"
+          tone="pink"
+          title="Members"
+          subtitle={
+            leaderCount === 0
+              ? 'Invite leaders and youth'
+              : `You and ${formatCount(leaderCount, 'leader')}`
+          }
+          trailing={overdueCount > 0 && <Badge tone="red" label={`${overdueCount} overdue`} />}
+          onPress={props.onOpenMembers}
+        />
+        <ToolRow
+          icon="upload-file"
+          tone="green"
+          title="Import a roster"
+          subtitle="Add many youth from a spreadsheet"
+          onPress={props.onOpenRosterImport}
+        />
+        <ToolRow
+          icon="inventory-2"
+          tone="orange"
+          title="Archived youth"
+          subtitle={archivedCount === 0 ? 'None' : `${archivedCount} with their history kept`}
+          onPress={props.onOpenArchivedYouth}
+        />
+      </ListCard>
+    </LabeledGroup>
+  );
+}

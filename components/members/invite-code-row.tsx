@@ -1,0 +1,33 @@
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { ToneTile } from '@/components/ui/tone-tile';
+import type { EpochMs, InviteCode, Youth } from '@/domain/documents';
+import { formatInviteCode, formatTimeLeft } from '@/domain/invitation';
+import { getFullName } from '@/domain/text';
+import { joinDetails } from '@/utils/format-name';
+
+interface InviteCodeRowProps {
+  inviteCode: InviteCode;
+  /** Undefined for a leader's code. */
+  youth: Youth | undefined;
+  now: EpochMs;
+  onPress: () => void;
+}
+
+export function InviteCodeRow({ inviteCode, youth, now, onPress }: InviteCodeRowProps) {
+  return (
+    <ListRow
+      leading={
+        <ToneTile tone="violet">
+          <Icon name="qr-code" />
+        </ToneTile>
+      }
+      title={youth ? `For ${getFullName(youth)}` : 'For a leader'}
+      subtitle={joinDetails([
+        formatInviteCode(inviteCode.id),
+        youth?.archived ? 'Off while archived' : formatTimeLeft(inviteCode.expiresAt, now),
+      ])}
+      onPress={onPress}
+    />
+  );
+}

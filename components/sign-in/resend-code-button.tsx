@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { TextButton } from '@/components/ui/text-button';
+import { useNow } from '@/hooks/use-now';
+import { useServices } from '@/hooks/use-services';
+import { useToast } from '@/hooks/use-toast';
+import { useToastAction } from '@/hooks/use-toast-action';
+
+const SECOND_MS = 1000;
+const RESEND_DELAY_SECONDS = 30;
+
+interface ResendCodeButtonProps {
+  email: string;
+  onSent: () => void;
+}
+
+/** Counts down by the clock, because timers pause while the user is in their mail app. */
+export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
+  const { account, getNow } = useServices();
+  const showToast = useToast();
+  const [sentAt, setSentAt] = useState(getNow);
+  const elapsedSeconds = Math.floor(Math.max(0, useNow(SECOND_MS) - sentAt) / SECOND_MS);
+  const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+
+  const resend = useToastAction(async () => {
+    await account.requestSignInCode(email);
+    setSentAt(getNow());
+    onSent();
+    showToast({ message: 'New code sent. Use the latest email.' });
+  });
+
+  return (
+    <TextButton
+      icon="refresh"
+      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+      isDisabled={remainingSeconds > 0 || resend.isRunning}
+      onPress={resend.run}
+    />
+  );
+}
