@@ -7,6 +7,7 @@ import type {
   Membership,
   UserProfile,
 } from '@/domain/documents';
+import type { PushMessage } from '@/domain/reminders/push-gateway';
 import type { DocumentWrite } from '@/domain/writes';
 
 import type { Unsubscribe } from './emitter';
@@ -41,6 +42,13 @@ export interface RemoteDatabase {
   listenToOwnMemberships: (observer: SnapshotObserver<Membership>) => Unsubscribe;
   listenToProfile: (observer: SnapshotObserver<Pick<UserProfile, 'displayName'>>) => Unsubscribe;
   listenToInviteCodes: (sectionId: string, observer: SnapshotObserver<InviteCode>) => Unsubscribe;
+  /** Delivers the existing messages, and then each new one. */
+  listenToNotifications: (userId: string, observer: SnapshotObserver<PushMessage>) => Unsubscribe;
+  /**
+   * Changes only the time zone of the user's reminder setting, or creates the default setting if the
+   * server has none. Rejects while the server is unreachable.
+   */
+  setReminderTimeZone: (sectionId: string, timeZone: string) => Promise<void>;
   /** Reconnects at once, which resets the SDK's back-off and replaces a dead connection. */
   restartConnection: () => Promise<void>;
   /** Also drops the commits in flight. */

@@ -4,6 +4,7 @@ import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 
 import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
+import { MemoryNotifier } from '@/dev/stand-ins/memory-notifier';
 import type { Command } from '@/domain/commands/command';
 import { createAppServices, type AppServices } from '@/services/app-services';
 import type { Dependencies } from '@/services/dependencies';
@@ -12,6 +13,7 @@ import {
   createFirebaseBackend,
   type EmulatorAddresses,
 } from '@/services/firebase/firebase-backend';
+import { createFirestorePushReceiver } from '@/services/notifications/firestore-push-receiver';
 
 import { createAuthPersistence } from './auth-persistence';
 import { FakeFileGateway } from './fake-file-gateway';
@@ -28,6 +30,7 @@ const openDevices = new Set<TestDevice>();
 export class TestDevice {
   readonly storage = new MemoryStorage();
   readonly files = new FakeFileGateway();
+  readonly notifier = new MemoryNotifier();
   readonly link = new NetworkLink();
   /** Added to the real time. */
   clockOffsetMs = 0;
@@ -75,6 +78,9 @@ export class TestDevice {
       }),
       storage: this.storage,
       files: this.files,
+      notifier: this.notifier,
+      createPushReceiver: createFirestorePushReceiver,
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       getNow: () => Date.now() + this.clockOffsetMs,
       createId: randomUUID,
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),

@@ -13,6 +13,7 @@ import type { Dependencies } from '@/services/dependencies';
 
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFileGateway } from './browser-file-gateway';
+import { MemoryNotifier } from './memory-notifier';
 
 /** What differs between the dev app on a phone and its browser preview. */
 export interface PlatformAdapters {
@@ -38,6 +39,6 @@ export function createBrowserAdapters(): PlatformAdapters {
     serverHost: window.location.hostname,
     authPersistence: browserLocalPersistence,
     datePicker: BrowserDatePicker,
-    standIns: { files: browserFileGateway },
+    standIns: { files: browserFileGateway, notifier: new MemoryNotifier() },
   };
 }

@@ -4,13 +4,13 @@ import { formatCount } from '@/domain/text';
 
 import { fromLocalTime, toLocalTime, type TimeZone } from './local-time';
 import { isInQuietHours, skipQuietHoursWithMargin } from './quiet-hours';
-import type { ReminderSettingFields } from './reminder-setting';
+import type { ReminderOptions } from './reminder-setting';
 
 /** What determines the reminders of one member in one section. */
 export interface ReminderState {
   sectionName: string;
   membership: Pick<Membership, 'sectionId' | 'role' | 'status' | 'joinedAt'>;
-  setting: Omit<ReminderSettingFields, 'timeZone'>;
+  setting: ReminderOptions;
   zone: TimeZone;
   lastRecordAt: EpochMs | null;
   /** The local date of the last reminder that was delivered. */

@@ -23,3 +23,4 @@ export interface PushGateway {
 }
 
 export type PushSender = Pick<PushGateway, 'send'>;
+export type PushReceiver = Pick<PushGateway, 'register' | 'onReceive'>;

@@ -1,8 +1,19 @@
 import { z } from 'zod';
 
+import type { SectionView } from '@/domain/section-view';
 import type { FieldsOf } from '@/domain/writes';
 
 export type ReminderSettingFields = FieldsOf<'reminderSettings'>;
+
+/** The part of a setting that the user chooses. */
+export type ReminderOptions = Omit<ReminderSettingFields, 'timeZone'>;
+
+const DEFAULT_OPTIONS: ReminderOptions = {
+  intervalDays: 14,
+  quietStart: '21:00',
+  quietEnd: '08:00',
+  enabled: true,
+};
 
 export const MIN_INTERVAL_DAYS = 1;
 export const MAX_INTERVAL_DAYS = 60;
@@ -24,5 +35,10 @@ export const reminderSettingSchema = z.object({
 }) satisfies z.ZodType<ReminderSettingFields>;
 
 export function createDefaultReminderSetting(timeZone: string): ReminderSettingFields {
-  return { intervalDays: 14, quietStart: '21:00', quietEnd: '08:00', enabled: true, timeZone };
+  return { ...DEFAULT_OPTIONS, timeZone };
+}
+
+/** The defaults apply from the moment of joining, before a setting has been stored. */
+export function getReminderOptions(view: Pick<SectionView, 'reminderSetting'>): ReminderOptions {
+  return view.reminderSetting ?? DEFAULT_OPTIONS;
 }

@@ -160,10 +160,12 @@ export class Account {
   }
 
   private async purgeDevice(): Promise<void> {
-    const { backend, storage, files } = this.dependencies;
+    const { backend, storage, files, notifier } = this.dependencies;
     // Not awaited: Auth signs out only after it has started, which can wait for the network.
     backend.signOut().catch(() => {});
     await removeByPrefix(storage, DATA_PREFIX);
+    // A failure must not block the sign-in screen. The next launch or sign-in cancels what remains.
+    await notifier.clear().catch(() => {});
     await files.deleteTemporaryFiles();
   }
 }

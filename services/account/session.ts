@@ -3,6 +3,8 @@ import type { EpochMs, UserProfile } from '@/domain/documents';
 import type { RemoteDatabase } from '@/services/backend';
 import type { Dependencies } from '@/services/dependencies';
 import type { Unsubscribe } from '@/services/emitter';
+import { DeliveryLog } from '@/services/notifications/delivery-log';
+import { ReminderService } from '@/services/notifications/reminder-service';
 import { QueryCache } from '@/services/queries/query-cache';
 import { createStoreQueries } from '@/services/queries/store-queries';
 import { LocalStore } from '@/services/storage/local-store';
@@ -22,6 +24,7 @@ interface SessionOptions {
 export class Session {
   readonly database: RemoteDatabase;
   readonly sync: SyncEngine;
+  readonly reminders: ReminderService;
   readonly queries;
 
   private readonly subscriptions: Unsubscribe[];
@@ -30,6 +33,7 @@ export class Session {
     { dependencies, userId, storeProfile, onExpired }: SessionOptions,
     readonly store: LocalStore,
     readonly queryCache: QueryCache,
+    deliveryLog: DeliveryLog,
     private storedLastSyncedAt: EpochMs | null,
   ) {
     const { backend, getNow, onNetworkChange, onForeground } = dependencies;
@@ -41,6 +45,14 @@ export class Session {
       storeProfile,
       getNow,
       lastSyncedAt: storedLastSyncedAt,
+    });
+    this.reminders = new ReminderService({
+      dependencies,
+      userId,
+      store,
+      database: this.database,
+      sync: this.sync,
+      deliveryLog,
     });
     this.subscriptions = [
       backend.onUserChanged((authUserId) =>
@@ -56,11 +68,12 @@ export class Session {
   static async open(options: SessionOptions): Promise<Session> {
     const store = await LocalStore.open({ ...options.dependencies, userId: options.userId });
     const queryCache = new QueryCache(store);
-    const [lastSyncedAt] = await Promise.all([
+    const [lastSyncedAt, deliveryLog] = await Promise.all([
       store.readValue(LAST_SYNCED_AT_NAME),
+      DeliveryLog.load(store),
       queryCache.open(),
     ]);
-    return new Session(options, store, queryCache, Number(lastSyncedAt) || null);
+    return new Session(options, store, queryCache, deliveryLog, Number(lastSyncedAt) || null);
   }
 
   /** Counts pending, failed and unreadable entries: all that a sign-out would discard. */
@@ -73,6 +86,7 @@ export class Session {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.sync.stop();
     this.queryCache.close();
+    await this.reminders.close();
     // Not awaited: Firestore terminates only after Auth has started, which can wait for the network.
     this.database.close().catch(() => {});
     await this.store.close();

@@ -6,6 +6,7 @@ import {
   doc,
   enableNetwork,
   query,
+  runTransaction,
   serverTimestamp,
   terminate,
   where,
@@ -13,11 +14,12 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 
+import { createDefaultReminderSetting } from '@/domain/reminders/reminder-setting';
 import { isIncrementalCollection } from '@/domain/sync-collections';
 import type { DocumentWrite } from '@/domain/writes';
 import type { RemoteDatabase } from '@/services/backend';
 
-import { listenToDocument, listenToQuery } from './firestore-listeners';
+import { listenToChanges, listenToDocument, listenToQuery } from './firestore-listeners';
 import { listenToSectionCollection } from './section-listeners';
 
 /** Errors that the same write would get again. */
@@ -68,6 +70,20 @@ export function createFirestoreDatabase(
     listenToProfile: (observer) => listenToDocument(doc(firestore, 'users', userId), observer),
     listenToInviteCodes: (sectionId, observer) =>
       listenToQuery(queryByField('inviteCodes', 'sectionId', sectionId), observer),
+    listenToNotifications: (recipientId, observer) =>
+      listenToChanges(collection(firestore, 'users', recipientId, 'notifications'), observer),
+    setReminderTimeZone: (sectionId, timeZone) =>
+      runTransaction(
+        firestore,
+        async (transaction) => {
+          const reference = doc(firestore, 'users', userId, 'reminderSettings', sectionId);
+          if ((await transaction.get(reference)).exists())
+            transaction.update(reference, { timeZone });
+          else transaction.set(reference, createDefaultReminderSetting(timeZone));
+        },
+        // The caller retries, so no back-off timer outlives `close`.
+        { maxAttempts: 1 },
+      ),
     async restartConnection() {
       await disableNetwork(firestore);
       await enableNetwork(firestore);

@@ -15,6 +15,8 @@ const preferencesSchema = z.object({
   pendingInviteCode: z.string().nullable().catch(null),
   /** The sections whose set-up checklist the user has hidden. */
   dismissedChecklistSectionIds: z.array(z.string()).catch([]),
+  /** The user has declined the card that offers to turn on notifications. */
+  isReminderPromptDismissed: z.boolean().catch(false),
 });
 export type PreferenceValues = z.output<typeof preferencesSchema>;
 
