@@ -1,3 +1,4 @@
+import { groupBy } from './collections';
 import type { EpochMs, IsoDate } from './documents';
 import type { SectionView } from './section-view';
 import { compareCodeUnits, foldText, getFullName } from './text';
@@ -73,4 +74,10 @@ export function sortYouthRows(rows: readonly YouthRow[], sort: YouthSort): reado
 export function searchYouthRows(rows: readonly YouthRow[], query: string): readonly YouthRow[] {
   const words = foldText(query).split(/[\s,]+/);
   return rows.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+}
+
+/** Returns the ids of the rows that share their name with another row. */
+export function findNamesakeIds(rows: readonly YouthRow[]): Set<string> {
+  const groups = [...groupBy(rows, (row) => foldText(getFullName(row))).values()];
+  return new Set(groups.flatMap((group) => (group.length > 1 ? group.map(({ id }) => id) : [])));
 }

@@ -4,7 +4,7 @@ import { useSyncNow } from '@/hooks/use-sync';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Pull to sync, for `refreshControl`. On Android the scroll view passes itself in through `props`. */
-export function SyncRefreshControl(props: Pick<RefreshControlProps, 'children' | 'style'>) {
+export function SyncRefreshControl(props: Omit<RefreshControlProps, 'refreshing'>) {
   const { colors } = useTheme();
   const { syncNow, isSyncing } = useSyncNow();
   return (

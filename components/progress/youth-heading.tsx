@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+import { Column } from '@/components/ui/column';
+import { Row } from '@/components/ui/row';
+import { SIZE, SPACING } from '@/constants/layout';
+import type { IsoDate, Youth } from '@/domain/documents';
+import { formatPatrolName } from '@/domain/patrols';
+import { getFullName } from '@/domain/text';
+import { useSection } from '@/hooks/use-section';
+import { joinDetails } from '@/utils/format-name';
+import { formatAge } from '@/utils/format-progress';
+
+/** The youth's name on the sky of the trail, below the `MapTopBar`. */
+export function YouthHeading({ youth, today }: { youth: Youth; today: IsoDate }) {
+  const { section, membership } = useSection();
+  return (
+    <Row gap="md" style={styles.heading}>
+      <Avatar id={youth.id} name={getFullName(youth)} />
+      <Column gap="xxs" isFlexible>
+        <AppText role="heading" variant="title">
+          {getFullName(youth)}
+        </AppText>
+        <AppText variant="label" color="onScene">
+          {joinDetails([
+            membership.role === 'youth' ? section.name : formatAge(youth.birthDate, today),
+            formatPatrolName(youth.patrolName, section.type),
+          ])}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Overlaps the empty sky at the top of the trail.
+  heading: {
+    zIndex: 1,
+    marginTop: SIZE.touchTarget,
+    marginBottom: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+  },
+});

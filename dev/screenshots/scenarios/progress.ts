@@ -1,0 +1,103 @@
+import type { Scenarios } from '@/dev/screenshots/scenario';
+
+export const scenarios: Scenarios = {
+  'youth-list': async ({ signIn, press, fill, waitForText, scroll, setOffline, capture }) => {
+    await signIn('coordinator');
+    await press(/^3rd Riverside Troop/);
+    await waitForText('Amara Diallo');
+    await capture('youth-list');
+    await setOffline(true);
+    await press('Add Noor Abbas to favorites');
+    await waitForText('1 pending');
+    await capture('youth-list-offline');
+    await fill('Search youth', 'falcons');
+    await scroll(400);
+    await capture('youth-list-search');
+    await fill('Search youth', 'Quentin');
+    await capture('youth-list-no-match');
+  },
+
+  'progress-map': async ({ signIn, press, fill, waitForText, scroll, setOffline, capture }) => {
+    await signIn('leader');
+    await fill('Search youth', 'Mei');
+    await press(/^Mei Chen/);
+    await waitForText('Otters patrol');
+    await capture('progress-map');
+    await scroll(2000);
+    await capture('progress-map-scrolled');
+    await press(/Nearly there/);
+    await capture('record-sheet');
+    await setOffline(true);
+    await press('Done');
+    await scroll(2000);
+    await capture('record-sheet-history');
+    await press('Save');
+    await waitForText('Pending');
+    await capture('progress-map-pending');
+    await press('More');
+    await capture('progress-map-menu');
+  },
+
+  promotion: async ({ signIn, press, fill, waitForText, capture }) => {
+    await signIn('leader');
+    await fill('Search youth', 'Søren');
+    await press(/^Søren/);
+    await capture('progress-map-finished');
+    await press('Back');
+    await fill('Search youth', 'Émile');
+    await press(/^Émile/);
+    await press('Promote to next rank');
+    await capture('promotion-confirmation');
+    await press('Promote');
+    await waitForText('Rank up!');
+    await capture('promotion-celebration');
+  },
+
+  'youth-form': async ({ signIn, press, fill, waitForText, capture }) => {
+    await signIn('coordinator');
+    await press(/^3rd Riverside Troop/);
+    await press('Add youth');
+    await fill('First name', 'Nia');
+    await fill('Birth day', '4');
+    await fill('Birth month', '6');
+    await fill('Birth year', String(new Date().getFullYear() - 3));
+    await press('Otters');
+    await press('Save');
+    await waitForText('Age must be');
+    await capture('youth-form-errors');
+    await press('Back');
+    await press('Discard');
+    await fill('Search youth', 'Maximiliana');
+    await press(/^Maximiliana/);
+    await capture('progress-map-long-name');
+    await press('More');
+    await press('Edit youth');
+    await capture('youth-form-edit');
+    await press('Delete youth');
+    await press('Delete');
+    await press(/^Archived youth/);
+    await capture('archived-youth');
+  },
+
+  'empty-section': async ({ signIn, press, fill, waitForText, capture }) => {
+    await signIn('leader');
+    await press(/switch section$/);
+    await press(/^Add (a|another) section/);
+    await press('Create a section');
+    await press('Pack');
+    await fill('Section name', 'Maple Cub Pack');
+    await press('Create section');
+    await waitForText('No youth yet');
+    await capture('youth-list-empty');
+    await press('Add youth');
+    await capture('youth-form-first-rank');
+  },
+
+  'own-map': async ({ signIn, press, waitForText, capture }) => {
+    await signIn('youth');
+    await waitForText('to go before');
+    await capture('own-map');
+    await press(/, Done · Today/);
+    await capture('own-record');
+  },
+};
