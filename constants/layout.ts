@@ -27,9 +27,8 @@ export const SIZE = {
   /** Height above the bottom safe area that the tab bar or a footer with a hint occupies. */
   toastClearance: 108,
   maxDialogWidth: 400,
-  gridCell: 48,
-  gridNameColumn: 132,
-  gridHeader: 112,
+  gridColumn: 84,
+  gridNameColumn: 124,
   qrCode: 200,
 } as const;
 

@@ -1,7 +1,10 @@
 import type { Catalog } from '@/domain/catalog';
+import { toIsoDate } from '@/domain/dates';
 import {
   getSyncState,
   type EpochMs,
+  type IsoDate,
+  type ProgressRevision,
   type RankChange,
   type SyncState,
   type Youth,
@@ -96,4 +99,25 @@ export function createGroupItem(key: string, records: GroupItem['records']): Gro
     records,
     isSingleYouth: records.every((record) => record.youth.id === youth.id),
   };
+}
+
+export function listItemEntries(item: FeedItem): (ProgressRevision | RankChange)[] {
+  switch (item.type) {
+    case 'record':
+      return [item.revision];
+    case 'group':
+      return item.records.map(({ revision }) => revision);
+    case 'rank_change':
+      return [item.change];
+  }
+}
+
+/** Returns the date of the item's work if it is not the day on which the item was recorded. */
+export function findBackDate(item: FeedItem): IsoDate | null {
+  const date = listItemEntries(item).find((entry) => entry.date !== null)?.date ?? null;
+  return date === toIsoDate(item.recordedAt) ? null : date;
+}
+
+export function findNote(item: FeedItem): string | null {
+  return listItemEntries(item).find(({ note }) => note)?.note ?? null;
 }

@@ -47,3 +47,12 @@ export function listMostNeeded(view: SectionView, rank: Rank | null): Requiremen
         .filter(({ needCount }) => needCount > 0);
   return needs.sort((left, right) => right.needCount - left.needCount);
 }
+
+export function formatNeedCount({
+  youthCount,
+  needCount,
+}: Pick<RequirementNeed, 'youthCount' | 'needCount'>): string {
+  if (youthCount === 0) return 'No one on this rank';
+  if (needCount === 0) return 'All done';
+  return `${needCount} ${needCount === 1 ? 'needs' : 'need'} it`;
+}

@@ -1,0 +1,115 @@
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { createDiscardAction } from '@/components/activity/failed-actions';
+import { NotSentRow } from '@/components/activity/not-sent-row';
+import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { Column } from '@/components/ui/column';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Footer } from '@/components/ui/footer';
+import { PixelButton } from '@/components/ui/pixel-button';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SwipeList } from '@/components/ui/swipe-list';
+import { TextButton } from '@/components/ui/text-button';
+import { groupBy } from '@/domain/collections';
+import { canRetryEntries, listNotSentItems } from '@/domain/feed/not-sent';
+import { formatCount } from '@/domain/text';
+import { useFailedEntryActions } from '@/hooks/use-failed-entry-actions';
+import { useMemberships, useSectionSummariesQuery } from '@/hooks/use-session';
+import { useOutbox, useUnsentCounts } from '@/hooks/use-sync';
+import { useToday } from '@/hooks/use-today';
+
+export function NotSentScreen({ navigation }: RootScreenProps<'NotSent'>) {
+  const { entries, unreadableSaveCount } = useOutbox();
+  const { pendingCount } = useUnsentCounts();
+  const memberships = useMemberships();
+  const summaries = useSectionSummariesQuery().data;
+  const today = useToday();
+  const { retry, discard } = useFailedEntryActions();
+
+  const findRole = (id: string) => memberships?.find(({ sectionId }) => sectionId === id)?.role;
+  const getSectionTitle = (id: string) =>
+    findRole(id)
+      ? (summaries?.find(({ sectionId }) => sectionId === id)?.name ?? 'Your section')
+      : 'A section you are no longer in';
+
+  const items = listNotSentItems(entries);
+  const retryItems = items.filter((item) =>
+    canRetryEntries(item.entries, findRole(item.sectionId)),
+  );
+  const sections = Array.from(
+    groupBy(items, ({ sectionId }) => sectionId),
+    ([sectionId, data]) => ({ key: sectionId, title: getSectionTitle(sectionId), data }),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Not sent"
+        onBack={() => navigation.goBack()}
+        actions={
+          items.length > 1 && (
+            <TextButton
+              label="Discard all"
+              color="danger"
+              onPress={() => discard(items.flatMap((item) => item.entries))}
+            />
+          )
+        }
+      />
+      <SwipeList
+        sections={sections}
+        getKey={({ key }) => key}
+        renderRow={(item, position) => (
+          <NotSentRow
+            item={item}
+            role={findRole(item.sectionId)}
+            today={today}
+            position={position}
+          />
+        )}
+        getAction={(item) => createDiscardAction(() => void discard(item.entries))}
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={
+          <Column gap="md">
+            {unreadableSaveCount > 0 && (
+              <Banner
+                tone="error"
+                title={`${formatCount(unreadableSaveCount, 'save')} could not be read`}
+                message="Something saved on this phone was damaged before it was sent. Check your latest records and enter any that are missing."
+              />
+            )}
+            {items.length > 0 && (
+              <AppText color="textMuted">
+                These changes were not accepted, so no one else sees them and they do not count.
+                That happens when you leave a section or your role changes.
+              </AppText>
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="summit"
+            title="Nothing to review"
+            message={
+              pendingCount > 0
+                ? `${formatCount(pendingCount, 'change')} will be sent as soon as there is signal.`
+                : 'Changes that are not accepted show here.'
+            }
+          >
+            <PixelButton label="Go back" onPress={() => navigation.goBack()} />
+          </EmptyState>
+        }
+      />
+      {retryItems.length > 1 && (
+        <Footer>
+          <PixelButton
+            label={`Retry ${retryItems.length}`}
+            onPress={() => retry(retryItems.flatMap((item) => item.entries))}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { memo } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import { CardSegment, type SegmentPosition } from '@/components/ui/card-segment';
+import { Touchable } from '@/components/ui/touchable';
+import type { FeedItem } from '@/domain/feed/feed-item';
+import { findFailedEntries } from '@/domain/feed/not-sent';
+import { describeFeedItem, formatSentence } from '@/domain/feed/sentences';
+import { getFullName } from '@/domain/text';
+import { useOutbox } from '@/hooks/use-sync';
+
+import { FailedActions } from './failed-actions';
+import { MergeNotes } from './feed-notes';
+import { feedRowStyles } from './feed-row-styles';
+import { FeedSummary, type FeedContext } from './feed-summary';
+import { GroupRow } from './group-row';
+import { hasPromotionCard, PromotionCard } from './promotion-card';
+
+interface FeedRowProps {
+  item: FeedItem;
+  context: FeedContext;
+  position: SegmentPosition;
+  onOpenYouth: (youthId: string) => void;
+}
+
+export const FeedRow = memo(function FeedRow({
+  item,
+  context,
+  position,
+  onOpenYouth,
+}: FeedRowProps) {
+  if (item.type === 'rank_change' && hasPromotionCard(item)) {
+    return (
+      <PromotionCard item={item} context={context} onPress={() => onOpenYouth(item.youth.id)} />
+    );
+  }
+  return (
+    <CardSegment position={position}>
+      {item.type === 'group' ? (
+        <GroupRow item={item} context={context} onOpenYouth={onOpenYouth} />
+      ) : (
+        <Touchable onPress={() => onOpenYouth(item.youth.id)} style={feedRowStyles.row}>
+          <Avatar id={item.youth.id} name={getFullName(item.youth)} />
+          <FeedSummary item={item} context={context}>
+            {item.type === 'record' && <MergeNotes item={item} authors={context} />}
+          </FeedSummary>
+        </Touchable>
+      )}
+      {item.syncState === 'failed' && <FeedRowActions item={item} context={context} />}
+    </CardSegment>
+  );
+});
+
+function FeedRowActions({ item, context }: Pick<FeedRowProps, 'item' | 'context'>) {
+  return (
+    <FailedActions
+      entries={findFailedEntries(useOutbox().entries, item)}
+      role={context.membership.role}
+      description={formatSentence(describeFeedItem(item, context.catalog))}
+    />
+  );
+}
