@@ -11,6 +11,7 @@ export interface PreviewOptions {
 export interface DevControls {
   signIn: (login: CallableOutput<'verifySignInCode'>) => Promise<void>;
   setOffline: (isOffline: boolean) => Promise<void>;
+  setPermissionDenied: (isDenied: boolean) => Promise<void>;
 }
 
 declare global {

@@ -7,6 +7,7 @@ import type { DevServices } from './dev-services';
 import { DevPanel } from './panel/dev-panel';
 import { LoginsSection } from './panel/logins-section';
 import { NetworkSection } from './panel/network-section';
+import { RemindersSection } from './panel/reminders-section';
 
 interface DevAppProps extends DevServices {
   isPanelVisible: boolean;
@@ -16,6 +17,8 @@ export function DevApp({
   adapters,
   services,
   signalSwitch,
+  pushGateway,
+  notificationLog,
   controls,
   isPanelVisible,
 }: DevAppProps) {
@@ -38,6 +41,12 @@ export function DevApp({
                 serverHost={adapters.serverHost}
                 signIn={controls.signIn}
                 onSignedIn={closePanel}
+              />
+              <RemindersSection
+                serverHost={adapters.serverHost}
+                pushGateway={pushGateway}
+                notificationLog={notificationLog}
+                setPermissionDenied={controls.setPermissionDenied}
               />
             </>
           )}

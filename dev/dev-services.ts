@@ -7,6 +7,8 @@ import { createFirebaseBackend } from '@/services/firebase/firebase-backend';
 
 import type { DevControls } from './automation';
 import type { Environment } from './servers/environments';
+import { FakePushGateway } from './stand-ins/fake-push-gateway';
+import { NotificationLog } from './stand-ins/notification-log';
 import type { PlatformAdapters } from './stand-ins/platform-adapters';
 import { SignalSwitch } from './stand-ins/signal-switch';
 import { createSwitchableNetwork } from './stand-ins/switchable-network';
@@ -32,9 +34,13 @@ export function createDevServices(adapters: PlatformAdapters, environment: Envir
     backend: createEmulatorBackend(adapters, environment),
   };
   const signalSwitch = new SignalSwitch(dependencies.storage);
+  const pushGateway = new FakePushGateway();
+  const notificationLog = new NotificationLog();
   const services = createAppServices({
     ...dependencies,
     ...createSwitchableNetwork(dependencies, signalSwitch),
+    notifier: pushGateway.decorateNotifier(notificationLog.decorateNotifier(dependencies.notifier)),
+    createPushReceiver: () => pushGateway,
   });
 
   const { account } = services;
@@ -46,8 +52,13 @@ export function createDevServices(adapters: PlatformAdapters, environment: Envir
       await account.signInWithToken(customToken, user);
     },
     setOffline: (isOffline) => signalSwitch.setOffline(isOffline),
+    async setPermissionDenied(isDenied) {
+      pushGateway.setPermissionDenied(isDenied);
+      const state = account.state.getState();
+      if (state.status === 'signed_in') await state.session.reminders.refresh();
+    },
   };
-  return { adapters, services, signalSwitch, controls };
+  return { adapters, services, signalSwitch, pushGateway, notificationLog, controls };
 }
 
 export type DevServices = ReturnType<typeof createDevServices>;

@@ -1,7 +1,7 @@
 import type { App } from 'firebase-admin/app';
 import type { Page } from 'playwright-core';
 
-import { createTestLogin } from '@/dev/servers/login-server';
+import { createTestLogin } from '@/dev/servers/test-login';
 
 function waitForControls(page: Page) {
   return page.waitForFunction(() => globalThis.trailmarkDevControls);
@@ -18,4 +18,10 @@ export async function signInWithoutCode(page: Page, adminApp: App, email: string
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const handle = await waitForControls(page);
   await handle.evaluate((controls, value) => controls?.setOffline(value), isOffline);
+}
+
+/** Sets the "Deny permission" switch. */
+export async function setPermissionDenied(page: Page, isDenied: boolean): Promise<void> {
+  const handle = await waitForControls(page);
+  await handle.evaluate((controls, value) => controls?.setPermissionDenied(value), isDenied);
 }

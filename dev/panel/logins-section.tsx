@@ -8,7 +8,7 @@ import {
   SAMPLE_ACCOUNTS,
   type AccountName,
 } from '@/dev/seed/accounts';
-import { LOGIN_PORT } from '@/dev/servers/environments';
+import { PANEL_PORT } from '@/dev/servers/environments';
 import type { CallableOutput } from '@/domain/callables';
 import { getErrorMessage } from '@/domain/errors';
 
@@ -22,7 +22,7 @@ interface LoginsSectionProps {
 
 async function fetchTestLogin(serverHost: string, accountName: AccountName) {
   const email = encodeURIComponent(getAccountEmail(accountName, DEV_COPY_ID));
-  const response = await fetch(`http://${serverHost}:${LOGIN_PORT}/login?email=${email}`);
+  const response = await fetch(`http://${serverHost}:${PANEL_PORT}/login?email=${email}`);
   return (await response.json()) as CallableOutput<'verifySignInCode'>;
 }
 

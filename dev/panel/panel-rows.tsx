@@ -51,6 +51,15 @@ export function PanelSwitch({ label, value, onChange }: PanelSwitchProps) {
   );
 }
 
+export function PanelText({ label, detail }: { label: string; detail: string }) {
+  return (
+    <View>
+      <Text style={styles.label}>{label}</Text>
+      <Text style={styles.detail}>{detail}</Text>
+    </View>
+  );
+}
+
 export function PanelError({ message }: { message: string }) {
   return <Text style={styles.error}>{message}</Text>;
 }

@@ -10,14 +10,14 @@ import { createAdminApp } from '@/dev/servers/admin-app';
 import { startEmulators } from '@/dev/servers/emulators';
 import {
   DEV_ENVIRONMENT,
-  LOGIN_PORT,
   LOOPBACK_HOST,
+  PANEL_PORT,
   PREVIEW_PORT,
   PREVIEW_URL,
 } from '@/dev/servers/environments';
 import { extractSignInCode, type MailMessage } from '@/dev/servers/inbox-client';
-import { startLoginServer } from '@/dev/servers/login-server';
 import { startMailServer } from '@/dev/servers/mail-server';
+import { startPanelServer } from '@/dev/servers/panel-server';
 import { getDataDirectory } from '@/dev/servers/paths';
 import { assertPortsFree } from '@/dev/servers/prerequisites';
 import { startPreview } from '@/dev/servers/preview';
@@ -42,7 +42,7 @@ function printInstructions(isLan: boolean): void {
     : 'Phone: restart with "npm run dev -- --lan".';
   console.log(`
 Trailmark is running at ${PREVIEW_URL}
-  The tab on the right edge opens the test logins and the "No signal" switch.
+  The tab on the right edge opens the test logins, the "No signal" switch and the reminder tools.
   Sign-in codes are printed here.
   ${phoneInstruction}
   Ctrl-C stops everything and keeps the data.
@@ -52,7 +52,7 @@ Trailmark is running at ${PREVIEW_URL}
 runScript(async (context) => {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
   const host = lan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
-  await assertPortsFree({ expo: PREVIEW_PORT, login: LOGIN_PORT });
+  await assertPortsFree({ expo: PREVIEW_PORT, panel: PANEL_PORT });
 
   console.log('Starting the Firebase emulators...');
   const exportDirectory = path.join(getDataDirectory(DEV_ENVIRONMENT), 'export');
@@ -61,7 +61,7 @@ runScript(async (context) => {
 
   const adminApp = createAdminApp(DEV_ENVIRONMENT);
   await seedIfEmpty(adminApp);
-  await startLoginServer(adminApp, host);
+  await startPanelServer(adminApp, host);
 
   const hostType = lan ? 'lan' : 'localhost';
   const preview = await startPreview(context, { hostType, stdio: 'inherit' });

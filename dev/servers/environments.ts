@@ -26,6 +26,6 @@ export type Environment = ReturnType<typeof createEnvironment>;
 export const DEV_ENVIRONMENT = createEnvironment('dev', 9400);
 export const TEST_ENVIRONMENT = createEnvironment('test', 9500);
 
-export const LOGIN_PORT = 9411;
+export const PANEL_PORT = 9411;
 export const PREVIEW_PORT = 8081;
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;

@@ -51,6 +51,10 @@ function decorateDatabase(database: RemoteDatabase, signalSwitch: SignalSwitch):
       listenWhileOnline(signalSwitch, observer, () =>
         database.listenToInviteCodes(sectionId, observer),
       ),
+    setReminderTimeZone: (sectionId, timeZone) =>
+      signalSwitch.isOffline()
+        ? Promise.reject(new AppError('unreachable'))
+        : database.setReminderTimeZone(sectionId, timeZone),
     close() {
       unsubscribeFromSwitch();
       return database.close();

@@ -4,7 +4,7 @@ import type { EpochMs, ReminderSetting, TimeOfDay } from '@/domain/documents';
 import { fromLocalTime, toLocalTime, type TimeZone } from './local-time';
 
 /** From `quietStart` up to but excluding `quietEnd`. Equal times mean no quiet hours. */
-type QuietHours = Pick<ReminderSetting, 'quietStart' | 'quietEnd'>;
+export type QuietHours = Pick<ReminderSetting, 'quietStart' | 'quietEnd'>;
 
 /** Android may deliver a scheduled notification this much later than requested. */
 const DELIVERY_MARGIN_MS = HOUR_MS;
