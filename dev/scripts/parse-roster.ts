@@ -11,20 +11,29 @@ import { readRosterFile } from '@/domain/roster-import/read-roster';
 import { MAX_ROSTER_BYTE_COUNT, REFUSAL_MESSAGES } from '@/domain/roster-import/refusal';
 import type { RosterTable } from '@/domain/roster-import/table';
 
-const USAGE = `Usage: npm run --silent roster:parse -- FILE [--today YYYY-MM-DD] [--sheet NAME] [--date-order ${DATE_ORDERS.join('|')}]`;
+const USAGE = `Usage: npm run --silent roster:parse -- FILE [--today YYYY-MM-DD] [--sheet NAME] [--last-names 1|2] [--date-order ${DATE_ORDERS.join('|')}]`;
 
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.object({
     today: z.iso.date().default(toIsoDate(Date.now())),
     sheet: z.string().optional(),
+    'last-names': z.coerce
+      .number()
+      .pipe(z.literal([1, 2]))
+      .optional(),
     'date-order': z.enum(DATE_ORDERS).optional(),
   }),
 });
 
 function readArguments() {
   const stringOption = { type: 'string' } as const;
-  const options = { today: stringOption, sheet: stringOption, 'date-order': stringOption };
+  const options = {
+    today: stringOption,
+    sheet: stringOption,
+    'last-names': stringOption,
+    'date-order': stringOption,
+  };
   const result = argumentsSchema.safeParse(parseArgs({ options, allowPositionals: true }));
   if (!result.success) throw new Error(USAGE);
   return { path: result.data.positionals[0], ...result.data.values };
@@ -49,7 +58,13 @@ function describeQuestion(question: ParseQuestion): string {
 }
 
 async function printRoster(): Promise<void> {
-  const { path, today, sheet, 'date-order': dateOrder } = readArguments();
+  const {
+    path,
+    today,
+    sheet,
+    'date-order': dateOrder,
+    'last-names': lastNameCount,
+  } = readArguments();
   // npm runs scripts in the package root; INIT_CWD is the caller's directory.
   const absolutePath = resolve(String(process.env.INIT_CWD ?? ''), path);
   const { size } = await stat(absolutePath);
@@ -57,10 +72,20 @@ async function printRoster(): Promise<void> {
 
   const result = await readRosterFile(await readFile(absolutePath));
   if (result.status === 'refused') throw new Error(result.message);
-  const roster = parseRosterRows(selectTable(result.tables, sheet), { dateOrder }, today);
+  const roster = parseRosterRows(
+    selectTable(result.tables, sheet),
+    { dateOrder, lastNameCount },
+    today,
+  );
   if (roster.step !== 'parsed') throw new Error(describeQuestion(roster));
 
-  const youth = roster.youth.map(({ rowNumber: _rowNumber, ...details }) => details);
+  const youth = roster.youth.map(({ firstName, lastName, birthDate, rankName, patrolName }) => ({
+    firstName,
+    lastName,
+    birthDate,
+    rankName,
+    patrolName,
+  }));
   const skipped = roster.skipped.map(({ rowNumber, reason }) => ({ rowNumber, reason }));
   console.log(JSON.stringify({ youth, skipped }, null, 2));
 }

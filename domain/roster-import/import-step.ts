@@ -1,10 +1,11 @@
 import { groupBy } from '@/domain/collections';
+import type { RankDraft } from '@/domain/commands/edit-catalog';
 import type { YouthDraft } from '@/domain/commands/edit-roster';
 import type { IsoDate, Rank } from '@/domain/documents';
 import type { SectionView } from '@/domain/section-view';
 import { foldText, getFullName } from '@/domain/text';
 
-import { getIdentityKey } from './identity';
+import { separateDuplicates, type DuplicateRow } from './duplicates';
 import {
   parseRosterRows,
   type ParseAnswers,
@@ -12,63 +13,73 @@ import {
   type RosterRow,
   type SkippedRow,
 } from './parse-rows';
+import { splitFullName, type LastNameCount, type PersonName } from './split-name';
 import type { RosterTable } from './table';
 
 export interface ImportAnswers extends ParseAnswers {
+  /** The ranks to create if the catalog is still empty. */
+  newRanks?: readonly RankDraft[];
   /** Keyed by the `rankName` of each rank question. A null rank id leaves those rows out. */
   rankIdByName?: ReadonlyMap<string, string | null>;
 }
 
-export interface DuplicateRow extends RosterRow {
-  duplicateOf: 'active_youth' | 'archived_youth' | 'earlier_row';
+/** A rank of `newRanks` is not stored yet, and uses its name as its id. */
+export type RankOption = Pick<Rank, 'id' | 'name'>;
+
+export interface NameSplitQuestion {
+  step: 'name_split';
+  /** A full name whose split depends on the answer. */
+  text: string;
+  options: (PersonName & { lastNameCount: LastNameCount })[];
 }
+
+export interface RankQuestion {
+  step: 'rank';
+  /** Empty for the youth who have no rank in the list. */
+  rankName: string;
+  youthCount: number;
+  ranks: readonly RankOption[];
+}
+
+export type AddedRow = RosterRow & YouthDraft;
 
 export interface ImportPreview {
   step: 'preview';
-  added: (RosterRow & YouthDraft)[];
+  ranks: readonly RankOption[];
+  newRanks: readonly RankDraft[];
+  added: AddedRow[];
   duplicates: DuplicateRow[];
   /** In row order. */
   skipped: SkippedRow[];
 }
 
 export type ImportStep =
-  | { step: 'empty_catalog' }
-  | ParseQuestion
-  | { step: 'rank'; rankName: string; youthCount: number }
-  | ImportPreview;
+  ParseQuestion | NameSplitQuestion | { step: 'empty_catalog' } | RankQuestion | ImportPreview;
 
-function separateDuplicates(rows: readonly RosterRow[], view: SectionView) {
-  const sourceByKey = new Map<string, DuplicateRow['duplicateOf']>();
-  for (const youth of view.youth) {
-    const key = getIdentityKey(youth);
-    if (!youth.archived) sourceByKey.set(key, 'active_youth');
-    else if (!sourceByKey.has(key)) sourceByKey.set(key, 'archived_youth');
-  }
-
-  const newRows: RosterRow[] = [];
-  const duplicates: DuplicateRow[] = [];
-  for (const row of rows) {
-    const key = getIdentityKey(row);
-    const duplicateOf = sourceByKey.get(key);
-    if (duplicateOf) {
-      duplicates.push({ ...row, duplicateOf });
-    } else {
-      newRows.push(row);
-      sourceByKey.set(key, 'earlier_row');
+function findNameSplitQuestion(rows: readonly RosterRow[]): NameSplitQuestion | null {
+  for (const { fullName } of rows) {
+    if (!fullName) continue;
+    const oneLastName = { ...splitFullName(fullName, 1), lastNameCount: 1 } as const;
+    const twoLastNames = { ...splitFullName(fullName, 2), lastNameCount: 2 } as const;
+    if (oneLastName.lastName !== twoLastNames.lastName) {
+      return { step: 'name_split', text: fullName.text, options: [oneLastName, twoLastNames] };
     }
   }
-  return { newRows, duplicates };
+  return null;
 }
 
-/** An empty `rankName` gives the first rank. A name that several ranks share gives none. */
-function findRankId(ranks: readonly Rank[], rankName: string): string | undefined {
-  if (rankName === '') return ranks[0]?.id;
-  const matches = ranks.filter(({ name }) => foldText(name) === foldText(rankName));
-  return matches.length === 1 ? matches[0]?.id : undefined;
+/** Returns undefined if the user must be asked, and null if they left the rows out. */
+function findRankId(ranks: readonly RankOption[], rankName: string, answers: ImportAnswers) {
+  const matches =
+    rankName === '' ? ranks : ranks.filter(({ name }) => foldText(name) === foldText(rankName));
+  if (matches.length === 1) return matches[0]?.id;
+  const answeredId = answers.rankIdByName?.get(rankName);
+  // Another device may have archived the answered rank since.
+  return answeredId === null ? null : ranks.find(({ id }) => id === answeredId)?.id;
 }
 
 function createRankSkip(row: RosterRow): SkippedRow {
-  const reason = `You left out the rank “${row.rankName}”`;
+  const reason = row.rankName ? `You left out the rank “${row.rankName}”` : 'No rank';
   return { rowNumber: row.rowNumber, label: getFullName(row), reason };
 }
 
@@ -83,18 +94,24 @@ export function getImportStep(
   view: SectionView,
   today: IsoDate,
 ): ImportStep {
-  const { activeRanks } = view.catalog;
-  if (activeRanks.length === 0) return { step: 'empty_catalog' };
   const roster = parseRosterRows(table, answers, today);
   if (roster.step !== 'parsed') return roster;
 
-  const { newRows, duplicates } = separateDuplicates(roster.youth, view);
+  const { newRows, duplicates } = separateDuplicates(roster.youth, view.youth);
+  const nameSplitQuestion = answers.lastNameCount ? null : findNameSplitQuestion(newRows);
+  if (nameSplitQuestion) return nameSplitQuestion;
+
+  const { activeRanks } = view.catalog;
+  const newRanks = activeRanks.length === 0 ? (answers.newRanks ?? []) : [];
+  const ranks = [...activeRanks, ...newRanks.map(({ name }) => ({ id: name, name }))];
+  if (ranks.length === 0 && newRows.length > 0) return { step: 'empty_catalog' };
+
   const { skipped } = roster;
-  const added: ImportPreview['added'] = [];
+  const added: AddedRow[] = [];
   for (const rows of groupBy(newRows, (row) => foldText(row.rankName)).values()) {
     const rankName = rows[0]?.rankName ?? '';
-    const rankId = findRankId(activeRanks, rankName) ?? answers.rankIdByName?.get(rankName);
-    if (rankId === undefined) return { step: 'rank', rankName, youthCount: rows.length };
+    const rankId = findRankId(ranks, rankName, answers);
+    if (rankId === undefined) return { step: 'rank', rankName, youthCount: rows.length, ranks };
     for (const row of rows) {
       if (rankId !== null) added.push({ ...row, rankId });
       else skipped.push(createRankSkip(row));
@@ -102,6 +119,8 @@ export function getImportStep(
   }
   return {
     step: 'preview',
+    ranks,
+    newRanks,
     added: added.sort(compareRowNumbers),
     duplicates,
     skipped: skipped.sort(compareRowNumbers),

@@ -15,13 +15,15 @@ import {
 import { hasSeparateNameColumns, isCompleteMatch, type ColumnMatch } from './columns';
 import { resolveDateOrder, type DateCell, type DateOrderQuestion } from './date-order';
 import { parseDate, type DateOrder } from './parse-date';
-import { splitFullName } from './split-name';
+import { splitFullName, type FullName, type LastNameCount, type PersonName } from './split-name';
 import type { RosterTable, TableRow } from './table';
 
 export interface RosterRow extends YouthDetails {
   rowNumber: number;
   /** As written in the file; empty when absent. */
   rankName: string;
+  /** Null when the first and last names have their own columns. */
+  fullName: FullName | null;
 }
 
 export interface SkippedRow {
@@ -36,6 +38,9 @@ export interface ParseAnswers {
   /** Replaces the main block's own match. */
   columns?: ColumnMatch;
   dateOrder?: DateOrder;
+  lastNameCount?: LastNameCount;
+  /** The user's own split of a full name. */
+  nameByRowNumber?: ReadonlyMap<number, PersonName>;
 }
 
 export type ParseQuestion =
@@ -63,18 +68,27 @@ const textFieldsSchema = z.object({
   patrolName: patrolNameSchema,
 });
 
-function readRow({ rowNumber, cells }: TableRow, columns: ColumnMatch, today: IsoDate): RowValues {
+function readRow(
+  { rowNumber, cells }: TableRow,
+  columns: ColumnMatch,
+  answers: ParseAnswers,
+  today: IsoDate,
+): RowValues {
   const getCell = (index: number | undefined) => (index === undefined ? '' : (cells[index] ?? ''));
-  const name = hasSeparateNameColumns(columns)
-    ? { firstName: getCell(columns.firstName), lastName: getCell(columns.lastName) }
-    : splitFullName(
-        getCell(columns.fullName ?? columns.reversedFullName),
-        columns.fullName === undefined,
-      );
+  const fullName = hasSeparateNameColumns(columns)
+    ? null
+    : {
+        text: getCell(columns.fullName ?? columns.reversedFullName),
+        isReversed: columns.fullName === undefined,
+      };
+  const name = fullName
+    ? (answers.nameByRowNumber?.get(rowNumber) ?? splitFullName(fullName, answers.lastNameCount))
+    : { firstName: getCell(columns.firstName), lastName: getCell(columns.lastName) };
   const label = `${name.firstName} ${name.lastName}`.trim() || (cells.find(Boolean) ?? '');
   const text = getCell(columns.birthDate);
   return {
     ...name,
+    fullName,
     rowNumber,
     label: label.slice(0, MAX_LABEL_LENGTH),
     rankName: getCell(columns.rank),
@@ -87,7 +101,7 @@ function readRow({ rowNumber, cells }: TableRow, columns: ColumnMatch, today: Is
 
 /** Returns the youth, or the reason that the row is left out. */
 function validateRow(row: RowValues, dateOrder: DateOrder, today: IsoDate): RosterRow | string {
-  const { rowNumber, firstName, lastName, rankName, dateCell } = row;
+  const { rowNumber, firstName, lastName, fullName, rankName, dateCell } = row;
   if (!dateCell) return 'In a part of the list with no birth dates';
   if (!firstName && !lastName) return 'No name';
   if (!firstName) return 'No first name';
@@ -106,7 +120,7 @@ function validateRow(row: RowValues, dateOrder: DateOrder, today: IsoDate): Rost
   if (!dateCell.text) return 'No birth date';
   if (!birthDate) return `“${dateCell.text.slice(0, MAX_LABEL_LENGTH)}” cannot be read as a date`;
   if (!isAllowedAge(birthDate, today)) return `Not between ${MIN_AGE} and ${MAX_AGE} years old`;
-  return { ...textFields.data, birthDate, rankName, rowNumber };
+  return { ...textFields.data, birthDate, fullName, rankName, rowNumber };
 }
 
 /** Returns the youth in `table`, or the next question that `answers` leaves open. */
@@ -121,7 +135,7 @@ export function parseRosterRows(
   const mainHeader = mainBlock.headings.join('\t');
   const rows = blocks.flatMap((block) => {
     const columns = block.headings.join('\t') === mainHeader ? mainColumns : block.columns;
-    return block.rows.map((row) => readRow(row, columns, today));
+    return block.rows.map((row) => readRow(row, columns, answers, today));
   });
 
   const dateOrder =

@@ -43,9 +43,26 @@ describe('full names', () => {
     ['ROY Émile', false, 'Émile', 'ROY'],
     ['TJ Brandt', false, 'TJ', 'Brandt'],
     ['van Dijk Anna Maria', true, 'Anna Maria', 'van Dijk'],
+    ['Anna van der Berg', false, 'Anna', 'van der Berg'],
+    ['van der Berg Anna', true, 'Anna', 'van der Berg'],
+    ['José Ortega y Gasset', false, 'José', 'Ortega y Gasset'],
+    ['Al Brandt', false, 'Al', 'Brandt'],
+    ['Minh Le', false, 'Minh', 'Le'],
+    ['Le Minh', true, 'Minh', 'Le'],
     ['Mei', false, 'Mei', ''],
   ])('splits %s', (fullName, isReversed, firstName, lastName) => {
-    expect(splitFullName(fullName, isReversed)).toEqual({ firstName, lastName });
+    expect(splitFullName({ text: fullName, isReversed })).toEqual({ firstName, lastName });
+  });
+
+  test.each([
+    ['José García López', false, 'José', 'García López'],
+    ['García López José Luis', true, 'José Luis', 'García López'],
+    ['María del Carmen García de León', false, 'María del Carmen', 'García de León'],
+    ['Anna van der Berg', false, 'Anna', 'van der Berg'],
+    ['Ivy Park', false, 'Ivy', 'Park'],
+    ['Park Ivy', true, 'Ivy', 'Park'],
+  ])('splits %s with two last names', (text, isReversed, firstName, lastName) => {
+    expect(splitFullName({ text, isReversed }, 2)).toEqual({ firstName, lastName });
   });
 });
 
