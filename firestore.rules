@@ -69,6 +69,12 @@ service cloud.firestore {
         && data.updatedAt <= (request.time + duration.value(36500, 'd')).toMillis();
     }
 
+    // An edit raises `updatedAt` with a `maximum` transform. A lower value is therefore a creation
+    // that is repeated after a lost acknowledgement, and it would erase the later edits.
+    function isNotOutdated(data) {
+      return resource == null || data.updatedAt >= resource.data.updatedAt;
+    }
+
     function isUnchanged(fieldName) {
       return resource == null || request.resource.data[fieldName] == resource.data[fieldName];
     }
@@ -154,6 +160,7 @@ service cloud.firestore {
         allow create, update: if isCoordinator(sectionId)
           && isId(youthId)
           && isValidYouth(request.resource.data)
+          && isNotOutdated(request.resource.data)
           && isUnchanged('startingRankId');
       }
 
@@ -169,7 +176,8 @@ service cloud.firestore {
         allow read: if isMember(sectionId);
         allow create, update: if isCoordinator(sectionId)
           && isId(rankId)
-          && isValidRank(request.resource.data);
+          && isValidRank(request.resource.data)
+          && isNotOutdated(request.resource.data);
       }
 
       match /requirements/{requirementId} {
@@ -186,6 +194,7 @@ service cloud.firestore {
         allow create, update: if isCoordinator(sectionId)
           && isId(requirementId)
           && isValidRequirement(request.resource.data)
+          && isNotOutdated(request.resource.data)
           && isUnchanged('rankId');
       }
 

@@ -5,12 +5,14 @@ import type {
   InviteCode,
   LocalDocument,
   Membership,
+  ProgressRevision,
   UserProfile,
 } from '@/domain/documents';
 import type { PushMessage } from '@/domain/reminders/push-gateway';
 import type { DocumentWrite } from '@/domain/writes';
 
 import type { Unsubscribe } from './emitter';
+import type { RevisionKey } from './storage/pull-state';
 
 export interface SnapshotObserver<Document> {
   /** Receives only documents that the server has confirmed. */
@@ -28,17 +30,37 @@ export interface CollectionRequest {
   syncedAfter: EpochMs | null;
 }
 
+export interface RevisionPageRequest {
+  sectionId: string;
+  /** Null requests the first page. */
+  afterKey: RevisionKey | null;
+}
+
 export type CommitResult = 'accepted' | 'refused';
 
 /** Firestore, as one signed-in user. */
 export interface RemoteDatabase {
-  /** Stays unsettled while the server is unreachable. Rejects on an error that a retry may fix. */
+  /**
+   * Stays unsettled while the server is unreachable, and may reach the server more than once. Settles
+   * before any listener delivers a document of `writes`. Rejects on an error that a retry may fix.
+   */
   commit: (writes: readonly DocumentWrite[]) => Promise<CommitResult>;
   /** Delivers the changed documents of an incremental collection, and all documents of any other. */
   listenToCollection: (
     request: CollectionRequest,
     observer: SnapshotObserver<LocalDocument>,
   ) => Unsubscribe;
+  /** Delivers the revision with the latest `syncedAt`, if the section has one. */
+  listenToLatestRevision: (
+    sectionId: string,
+    observer: SnapshotObserver<ProgressRevision>,
+  ) => Unsubscribe;
+  /** Delivers up to `revisionPageSize` revisions, ordered by youth id and then by id. */
+  listenToRevisionPage: (
+    request: RevisionPageRequest,
+    observer: SnapshotObserver<ProgressRevision>,
+  ) => Unsubscribe;
+  revisionPageSize: number;
   listenToOwnMemberships: (observer: SnapshotObserver<Membership>) => Unsubscribe;
   listenToProfile: (observer: SnapshotObserver<Pick<UserProfile, 'displayName'>>) => Unsubscribe;
   listenToInviteCodes: (sectionId: string, observer: SnapshotObserver<InviteCode>) => Unsubscribe;

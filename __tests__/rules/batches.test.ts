@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { doc, maximum, serverTimestamp, writeBatch } from 'firebase/firestore';
 
 import {
   buildRank,
@@ -53,13 +53,26 @@ test('one batch creates a document and merges a change into it', async () => {
   });
 });
 
-test('a creation can be repeated after a later merge', async () => {
-  const path = getSectionPath('youth');
-  const youth = buildYouth();
-  await commitBatch([[path, youth]]);
-  await commitBatch([[path, { archived: true, updatedAt: Date.now() }, { merge: true }]]);
+test.each([
+  ['youth', buildYouth],
+  ['ranks', buildRank],
+  ['requirements', buildRequirement],
+])('in %s, a creation cannot be repeated after a later merge', async (name, buildFields) => {
+  const path = getSectionPath(name);
+  const fields = buildFields({ updatedAt: 1_000 });
+  await commitBatch([[path, fields]]);
+  await commitBatch([[path, { archived: true, updatedAt: maximum(1_001) }, { merge: true }]]);
 
-  expect(await getOutcome(commitBatch([[path, youth]]))).toBe('allowed');
+  expect(await getOutcome(commitBatch([[path, fields]]))).toBe('denied');
+});
+
+test('a merge from a device with an earlier clock is allowed', async () => {
+  const path = getSectionPath('youth');
+  await commitBatch([[path, buildYouth({ updatedAt: 2_000 })]]);
+
+  await commitBatch([[path, { archived: true, updatedAt: maximum(1_000) }, { merge: true }]]);
+
+  expect(await fixtures.readDocument(path)).toMatchObject({ archived: true, updatedAt: 2_000 });
 });
 
 test('a merge does not create a partial document', async () => {

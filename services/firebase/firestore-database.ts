@@ -5,6 +5,7 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  maximum,
   query,
   runTransaction,
   serverTimestamp,
@@ -20,10 +21,26 @@ import type { DocumentWrite } from '@/domain/writes';
 import type { RemoteDatabase } from '@/services/backend';
 
 import { listenToChanges, listenToDocument, listenToQuery } from './firestore-listeners';
+import {
+  createLatestRevisionQuery,
+  createRevisionPageQuery,
+  REVISION_PAGE_SIZE,
+} from './revision-queries';
 import { listenToSectionCollection } from './section-listeners';
 
 /** Errors that the same write would get again. */
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
+
+/**
+ * The last edit to arrive wins, but it never lowers `updatedAt`. The rules can therefore refuse a
+ * creation that is sent again after a lost acknowledgement, which would erase the later edits.
+ */
+function getSentFields(write: Exclude<DocumentWrite, { operation: 'delete' }>) {
+  if (!isIncrementalCollection(write.collection)) return write.fields;
+  const fields = { ...write.fields, syncedAt: serverTimestamp() };
+  if (write.operation === 'set') return fields;
+  return { ...fields, updatedAt: maximum(write.fields.updatedAt ?? 0) };
+}
 
 function commitBatch(firestore: Firestore, userId: string, writes: readonly DocumentWrite[]) {
   const batch = writeBatch(firestore);
@@ -31,14 +48,8 @@ function commitBatch(firestore: Firestore, userId: string, writes: readonly Docu
     const isSectionDocument = isIncrementalCollection(write.collection);
     const parentPath = isSectionDocument ? `sections/${write.sectionId}` : `users/${userId}`;
     const reference = doc(firestore, parentPath, write.collection, write.id);
-    if (write.operation === 'delete') {
-      batch.delete(reference);
-    } else {
-      const fields = isSectionDocument
-        ? { ...write.fields, syncedAt: serverTimestamp() }
-        : write.fields;
-      batch.set(reference, fields, { merge: write.operation === 'merge' });
-    }
+    if (write.operation === 'delete') batch.delete(reference);
+    else batch.set(reference, getSentFields(write), { merge: write.operation === 'merge' });
   }
   return batch.commit();
 }
@@ -65,6 +76,11 @@ export function createFirestoreDatabase(
     },
     listenToCollection: (request, observer) =>
       listenToSectionCollection(firestore, request, observer),
+    listenToLatestRevision: (sectionId, observer) =>
+      listenToQuery(createLatestRevisionQuery(firestore, sectionId), observer),
+    listenToRevisionPage: (request, observer) =>
+      listenToQuery(createRevisionPageQuery(firestore, request), observer),
+    revisionPageSize: REVISION_PAGE_SIZE,
     listenToOwnMemberships: (observer) =>
       listenToQuery(queryByField('memberships', 'userId', userId), observer),
     listenToProfile: (observer) => listenToDocument(doc(firestore, 'users', userId), observer),

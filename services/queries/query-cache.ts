@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -13,6 +13,7 @@ import { Timer } from '@/services/sync/timer';
 
 import { ACCOUNT_QUERY_KEY, getSectionQueryKey } from './store-queries';
 
+const CACHE_NAME = 'queryCache';
 const PERSIST_DELAY_MS = 1_000;
 
 function isPersisted(query: Query): boolean {
@@ -22,12 +23,12 @@ function isPersisted(query: Query): boolean {
 /** Writes through `store`, so that nothing is persisted after it has closed for a sign-out. */
 function createPersister(store: LocalStore): Persister {
   return createAsyncStoragePersister({
-    key: 'queryCache',
+    key: CACHE_NAME,
     throttleTime: 0,
     storage: {
       getItem: (name) => store.readValue(name),
       setItem: (name, value) => store.writeValue(name, value),
-      removeItem: (name) => store.writeValue(name, ''),
+      removeItem: (name) => store.removeValue(name),
     },
   });
 }
@@ -78,20 +79,25 @@ export class QueryCache {
     void persistQueryClientSave({ ...this.persistOptions, dehydrateOptions });
   }
 
+  /** Removes the stored cache first, because on a full disk it could not be overwritten. */
+  private removeQueries(filters: QueryFilters): void {
+    this.client.removeQueries(filters);
+    this.store.removeValue(CACHE_NAME).catch(() => {});
+    this.persist();
+  }
+
   /** Completes a purge that was interrupted before it reached the persisted cache. */
   private removeEndedSections(): void {
     const sectionIds = new Set(this.store.getMemberships()?.map(({ sectionId }) => sectionId));
     const isEnded = ({ queryKey: [scope, sectionId] }: Query) =>
       scope === 'section' && !sectionIds.has(String(sectionId));
-    if (!this.client.getQueryCache().getAll().some(isEnded)) return;
-    this.client.removeQueries({ predicate: isEnded });
-    this.persist();
+    if (this.client.getQueryCache().getAll().some(isEnded))
+      this.removeQueries({ predicate: isEnded });
   }
 
   private handleStoreEvent(event: StoreEvent): void {
     if (event.type === 'section_purged') {
-      this.client.removeQueries({ queryKey: getSectionQueryKey(event.sectionId) });
-      this.persist();
+      this.removeQueries({ queryKey: getSectionQueryKey(event.sectionId) });
     } else if (event.type === 'section_changed') {
       void this.refresh(getSectionQueryKey(event.sectionId));
     } else {

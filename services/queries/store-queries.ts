@@ -1,10 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import type { Role, SectionType } from '@/domain/documents';
+import { compareText } from '@/domain/text';
 import type { OutboxEntry } from '@/domain/writes';
 import { listYouthRows, type YouthRow } from '@/domain/youth-rows';
 import type { LocalStore } from '@/services/storage/local-store';
-import { compareText } from '@/domain/text';
 
 export interface SectionSummary {
   sectionId: string;

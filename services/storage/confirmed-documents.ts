@@ -1,11 +1,22 @@
-import { z } from 'zod';
-
 import { groupBy } from '@/domain/collections';
 import type { CollectionName, EpochMs, HistoryEntry, LocalDocument } from '@/domain/documents';
-import { isIncrementalCollection, SYNCED_COLLECTIONS } from '@/domain/sync-collections';
+import { isIncrementalCollection } from '@/domain/sync-collections';
 import type { DocumentWrite } from '@/domain/writes';
 
-import { parseStoredValue, readByPrefix, type KeyValueStorage } from './key-value-storage';
+import {
+  parseStoredValue,
+  readByPrefix,
+  removeByPrefix,
+  type KeyValueStorage,
+} from './key-value-storage';
+import {
+  INITIAL_PULL_STATE,
+  parsePullState,
+  resetCollection,
+  setCursor,
+  type PullState,
+  type RevisionDownload,
+} from './pull-state';
 import {
   applyConfirmedWrites,
   getShardName,
@@ -16,17 +27,23 @@ import {
   type Shard,
 } from './shards';
 
-/** The latest `syncedAt` stored per collection. A collection has none until its first snapshot. */
-type Cursors = Partial<Record<CollectionName, EpochMs>>;
 type PulledDocument = LocalDocument & Partial<Pick<HistoryEntry, 'youthId' | 'syncedAt'>>;
 
-const CURSORS_NAME = 'cursors';
-const cursorsSchema = z.record(z.string(), z.number());
-const EMPTY_SHARD: Shard = [];
-
-function createResetCursors(): Cursors {
-  return Object.fromEntries(SYNCED_COLLECTIONS.map((collection) => [collection, 0]));
+export interface CollectionSnapshot {
+  collection: CollectionName;
+  documents: readonly PulledDocument[];
+  /** A server time that had already passed when the listener started. */
+  minCursor: EpochMs;
 }
+
+export interface RevisionPage {
+  revisions: readonly PulledDocument[];
+  /** The state of the download once `revisions` are stored. */
+  download: RevisionDownload;
+}
+
+const PULL_STATE_NAME = 'pullState';
+const EMPTY_SHARD: Shard = [];
 
 function isShard(value: unknown): value is Shard {
   return (
@@ -37,10 +54,12 @@ function isShard(value: unknown): value is Shard {
 
 /**
  * The documents of one section that the server has confirmed. Memory changes only after storage
- * has. The caller serializes the methods that write.
+ * has, and the pull state is written after the documents that it covers. The caller serializes the
+ * methods that write.
  */
 export class ConfirmedDocuments {
-  private cursors: Cursors = {};
+  pullState = INITIAL_PULL_STATE;
+
   private readonly shards = new Map<string, Shard>();
   private unreadableShardNames: string[] = [];
 
@@ -50,18 +69,22 @@ export class ConfirmedDocuments {
     private readonly onShardChanged: (shardName: string) => void,
   ) {}
 
-  /** Resets the cursor of each collection that has an unreadable shard, so it is pulled again. */
+  /** Removes the pull state first, so that a partly removed section never opens. */
+  static async remove(storage: KeyValueStorage, prefix: string): Promise<void> {
+    await storage.removeItem(prefix + PULL_STATE_NAME);
+    await removeByPrefix(storage, prefix);
+  }
+
+  /** Resets each collection that has an unreadable shard, so that it is pulled again. */
   async load(): Promise<void> {
     for (const [name, storedValue] of await readByPrefix(this.storage, this.prefix)) {
       const value = parseStoredValue(storedValue);
-      if (name === CURSORS_NAME)
-        this.cursors = cursorsSchema.safeParse(value).data ?? createResetCursors();
+      if (name === PULL_STATE_NAME) this.pullState = parsePullState(value);
       else if (isShard(value)) this.shards.set(name, value);
       else this.unreadableShardNames.push(name);
     }
     for (const shardName of this.unreadableShardNames) {
-      const { collection } = parseShardName(shardName);
-      if (collection in this.cursors) this.cursors[collection] = 0;
+      this.pullState = resetCollection(this.pullState, parseShardName(shardName).collection);
     }
   }
 
@@ -69,64 +92,62 @@ export class ConfirmedDocuments {
     return this.shards.get(shardName) ?? EMPTY_SHARD;
   }
 
-  getCursor(collection: CollectionName): EpochMs {
-    return this.cursors[collection] ?? 0;
-  }
-
-  /** Returns the fraction of collections that have had a server snapshot. */
-  getDownloadProgress(): number {
-    const downloaded = SYNCED_COLLECTIONS.filter((collection) => collection in this.cursors);
-    return downloaded.length / SYNCED_COLLECTIONS.length;
-  }
-
-  /** Writes the cursor last, so that an interrupted call is pulled again. */
-  async storeSnapshot(
-    collection: CollectionName,
-    documents: readonly PulledDocument[],
-  ): Promise<void> {
-    const shards = new Map<string, Shard>();
-    if (isIncrementalCollection(collection)) {
-      groupBy(documents, ({ youthId }) => getShardName(collection, youthId)).forEach(
-        (group, name) => shards.set(name, mergeDocuments(this.getShard(name), group)),
-      );
-    } else {
-      shards.set(collection, replaceDocuments(this.getShard(collection), documents));
-    }
-    await this.storeShards(shards);
-
+  async storeSnapshot({ collection, documents, minCursor }: CollectionSnapshot): Promise<void> {
+    await this.storeDocuments(collection, documents);
+    const storedCursor = this.pullState.cursors[collection];
     const cursor = documents.reduce(
       (latest, { syncedAt = 0 }) => Math.max(latest, syncedAt),
-      this.getCursor(collection),
+      Math.max(storedCursor ?? 0, minCursor),
     );
-    if (cursor !== this.cursors[collection]) {
-      await this.storeCursors({ ...this.cursors, [collection]: cursor });
+    if (cursor !== storedCursor) {
+      await this.storePullState(setCursor(this.pullState, collection, cursor));
     }
+  }
+
+  async storeRevisionPage({ revisions, download }: RevisionPage): Promise<void> {
+    await this.storeDocuments('progressRecords', revisions);
+    await this.storePullState({ ...this.pullState, revisionDownload: download });
   }
 
   async storeConfirmedWrites(writes: readonly DocumentWrite[]): Promise<void> {
-    const shards = new Map<string, Shard>();
-    groupBy(writes, getWriteShardName).forEach((group, name) =>
-      shards.set(name, applyConfirmedWrites(this.getShard(name), group)),
+    await this.storeShards(
+      Array.from(groupBy(writes, getWriteShardName), ([name, group]) => [
+        name,
+        applyConfirmedWrites(this.getShard(name), group),
+      ]),
     );
-    await this.storeShards(shards);
   }
 
-  private async storeCursors(cursors: Cursors): Promise<void> {
-    await this.storage.setItem(this.prefix + CURSORS_NAME, JSON.stringify(cursors));
-    this.cursors = cursors;
+  private storeDocuments(
+    collection: CollectionName,
+    documents: readonly PulledDocument[],
+  ): Promise<void> {
+    if (!isIncrementalCollection(collection)) {
+      const shard = replaceDocuments(this.getShard(collection), documents);
+      return this.storeShards([[collection, shard]]);
+    }
+    const groups = groupBy(documents, ({ youthId }) => getShardName(collection, youthId));
+    return this.storeShards(
+      Array.from(groups, ([name, group]) => [name, mergeDocuments(this.getShard(name), group)]),
+    );
   }
 
-  /** Stores the reset cursors first, because an unreadable shard is the only sign of the loss. */
+  private async storePullState(pullState: PullState): Promise<void> {
+    await this.storage.setItem(this.prefix + PULL_STATE_NAME, JSON.stringify(pullState));
+    this.pullState = pullState;
+  }
+
+  /** Stores the reset pull state first, because an unreadable shard is the only sign of the loss. */
   private async removeUnreadableShards(): Promise<void> {
     if (this.unreadableShardNames.length === 0) return;
-    await this.storeCursors(this.cursors);
+    await this.storePullState(this.pullState);
     await this.storage.multiRemove(this.unreadableShardNames.map((name) => this.prefix + name));
     this.unreadableShardNames = [];
   }
 
-  private async storeShards(shards: ReadonlyMap<string, Shard>): Promise<void> {
+  private async storeShards(shards: readonly [name: string, shard: Shard][]): Promise<void> {
     await this.removeUnreadableShards();
-    const changedShards = [...shards].filter(([name, shard]) => shard !== this.getShard(name));
+    const changedShards = shards.filter(([name, shard]) => shard !== this.getShard(name));
     if (changedShards.length === 0) return;
 
     await this.storage.multiSet(

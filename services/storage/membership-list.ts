@@ -15,14 +15,17 @@ export function isSameEnrollment(left: Membership, right: Membership | undefined
   return left.sectionId === right?.sectionId && left.joinedAt === right.joinedAt;
 }
 
-/** The signed-in user's active memberships. The caller serializes `replace`. */
+/** The signed-in user's active memberships. The caller serializes `revoke` and `replace`. */
 export class MembershipList {
+  private memberships: readonly Membership[] | null;
+
   private constructor(
     private readonly storage: KeyValueStorage,
     private readonly key: string,
-    /** Null until the first server snapshot. */
-    private memberships: readonly Membership[] | null,
-  ) {}
+    private storedMemberships: readonly Membership[] | null,
+  ) {
+    this.memberships = storedMemberships;
+  }
 
   static async load(storage: KeyValueStorage, userId: string): Promise<MembershipList> {
     const key = getUserDataKey(userId, 'memberships');
@@ -32,6 +35,7 @@ export class MembershipList {
     return new MembershipList(storage, key, (data as Membership[] | undefined) ?? null);
   }
 
+  /** Returns null until the first server snapshot. */
   getAll(): readonly Membership[] | null {
     return this.memberships;
   }
@@ -40,13 +44,26 @@ export class MembershipList {
     return this.memberships?.find((membership) => membership.sectionId === sectionId);
   }
 
+  /** Returns the stored memberships, revoked or not, that `serverMemberships` no longer has. */
+  listEnded(serverMemberships: readonly Membership[]): Membership[] {
+    return (this.storedMemberships ?? []).filter(
+      (membership) => !serverMemberships.some((other) => isSameEnrollment(membership, other)),
+    );
+  }
+
+  /** Ends access in memory only, so it succeeds on a full disk and an unfinished purge repeats. */
+  revoke(sectionId: string): void {
+    this.memberships =
+      this.memberships?.filter((membership) => membership.sectionId !== sectionId) ?? null;
+  }
+
   /** Returns whether the list changed. */
   async replace(memberships: readonly Membership[]): Promise<boolean> {
-    const isUnchanged =
-      this.memberships !== null &&
-      replaceDocuments(this.memberships, memberships) === this.memberships;
-    if (isUnchanged) return false;
+    const stored = this.storedMemberships;
+    const isStored = stored !== null && replaceDocuments(stored, memberships) === stored;
+    if (isStored && this.memberships === stored) return false;
     await this.storage.setItem(this.key, JSON.stringify(memberships));
+    this.storedMemberships = memberships;
     this.memberships = memberships;
     return true;
   }

@@ -1,19 +1,31 @@
 import { z } from 'zod';
 
 import { groupBy } from '@/domain/collections';
-import type { DocumentWrite, OutboxEntry } from '@/domain/writes';
+import { SYNCED_COLLECTIONS } from '@/domain/sync-collections';
+import { isHistoryWrite, type DocumentWrite, type OutboxEntry } from '@/domain/writes';
 
 import { parseStoredValue, readByPrefix, type KeyValueStorage } from './key-value-storage';
 import { getWriteShardName } from './shards';
 import { getOutboxPrefix } from './storage-keys';
 
+const writeTargetSchema = z.object({
+  sectionId: z.string(),
+  collection: z.enum(SYNCED_COLLECTIONS),
+  id: z.string(),
+});
 const storedEntriesSchema = z.array(
   z.object({
     sequence: z.number(),
     state: z.enum(['pending', 'failed']),
-    write: z.looseObject({ sectionId: z.string(), collection: z.string(), id: z.string() }),
+    write: z.discriminatedUnion('operation', [
+      writeTargetSchema.extend({ operation: z.literal('delete') }),
+      writeTargetSchema.extend({ operation: z.enum(['set', 'merge']), fields: z.looseObject({}) }),
+    ]),
   }),
 );
+
+/** Returns the new value of `entry`, or null to remove it. */
+export type EntryUpdate = (entry: OutboxEntry) => OutboxEntry | null;
 
 interface IndexedEntry {
   entry: OutboxEntry;
@@ -35,6 +47,7 @@ export class Outbox {
   unreadableCount = 0;
 
   private nextSequence = 1;
+  private entryList: readonly OutboxEntry[] | null = null;
   private readonly entriesByKey = new Map<string, readonly OutboxEntry[]>();
   private readonly entryBySequence = new Map<number, IndexedEntry>();
   private readonly entriesByShard = new Map<string, Map<number, OutboxEntry>>();
@@ -59,9 +72,10 @@ export class Outbox {
     return outbox;
   }
 
-  /** Returns every entry, in the order that it was saved. */
-  listEntries(): OutboxEntry[] {
-    return Array.from(this.entryBySequence.values(), ({ entry }) => entry);
+  /** Returns every entry, in the order that it was saved. An unchanged list keeps its identity. */
+  listEntries(): readonly OutboxEntry[] {
+    this.entryList ??= Array.from(this.entryBySequence.values(), ({ entry }) => entry);
+    return this.entryList;
   }
 
   listShardEntries(sectionId: string, shardName: string): OutboxEntry[] {
@@ -81,35 +95,41 @@ export class Outbox {
       state: 'pending',
       write,
     }));
-    await this.storage.setItem(key, JSON.stringify(entries));
-    this.indexSave(key, entries);
+    await this.storeSave(key, entries);
   }
 
   /**
-   * Gives each of `entries` a new state, or removes it. Saves are updated oldest first: after an
-   * interruption, no write remains to be sent again after a later write that was removed.
+   * Applies `updateEntry` to those of `entries` that are still in the outbox. Saves are updated
+   * oldest first: after an interruption, no edit remains to be sent again after a later edit that
+   * was removed. History entries commute, so their saves are removed in one storage call.
    */
-  async update(
-    entries: readonly OutboxEntry[],
-    state: OutboxEntry['state'] | 'removed',
-  ): Promise<void> {
-    const indexedEntries = entries.flatMap(
-      ({ sequence }) => this.entryBySequence.get(sequence) ?? [],
-    );
+  async update(entries: readonly OutboxEntry[], updateEntry: EntryUpdate): Promise<void> {
+    const indexedEntries = entries
+      .flatMap(({ sequence }) => this.entryBySequence.get(sequence) ?? [])
+      .sort((left, right) => left.entry.sequence - right.entry.sequence);
+    const emptyHistoryKeys: string[] = [];
+
     for (const [key, group] of groupBy(indexedEntries, (indexedEntry) => indexedEntry.key)) {
-      const sequences = new Set(group.map(({ entry }) => entry.sequence));
-      const updatedEntries = (this.entriesByKey.get(key) ?? []).flatMap((entry) => {
-        if (!sequences.has(entry.sequence)) return [entry];
-        return state === 'removed' ? [] : [{ ...entry, state }];
-      });
-
-      if (updatedEntries.length > 0)
-        await this.storage.setItem(key, JSON.stringify(updatedEntries));
-      else await this.storage.removeItem(key);
-
-      if (state === 'removed') group.forEach(({ entry }) => this.removeFromIndexes(entry));
-      this.indexSave(key, updatedEntries);
+      const selectedEntries = new Set(group.map(({ entry }) => entry));
+      const savedEntries = this.entriesByKey.get(key) ?? [];
+      const updatedEntries = savedEntries.flatMap((entry) =>
+        selectedEntries.has(entry) ? (updateEntry(entry) ?? []) : entry,
+      );
+      if (updatedEntries.length === 0 && savedEntries.every(({ write }) => isHistoryWrite(write))) {
+        emptyHistoryKeys.push(key);
+      } else {
+        await this.storeSave(key, updatedEntries);
+      }
     }
+
+    if (emptyHistoryKeys.length > 0) await this.storage.multiRemove(emptyHistoryKeys);
+    for (const key of emptyHistoryKeys) this.indexSave(key, []);
+  }
+
+  private async storeSave(key: string, entries: readonly OutboxEntry[]): Promise<void> {
+    if (entries.length > 0) await this.storage.setItem(key, JSON.stringify(entries));
+    else await this.storage.removeItem(key);
+    this.indexSave(key, entries);
   }
 
   private getShardIndex({ write }: OutboxEntry): Map<number, OutboxEntry> {
@@ -119,7 +139,13 @@ export class Outbox {
     return shardIndex;
   }
 
+  /** An entry that stays keeps its position, so the indexes remain in order of sequence. */
   private indexSave(key: string, entries: readonly OutboxEntry[]): void {
+    const sequences = new Set(entries.map(({ sequence }) => sequence));
+    for (const entry of this.entriesByKey.get(key) ?? []) {
+      if (!sequences.has(entry.sequence)) this.removeFromIndexes(entry);
+    }
+    this.entryList = null;
     if (entries.length > 0) this.entriesByKey.set(key, entries);
     else this.entriesByKey.delete(key);
     for (const entry of entries) {

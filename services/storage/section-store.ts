@@ -1,11 +1,21 @@
+import { groupBy, indexById } from '@/domain/collections';
 import type { CollectionName, DocumentByCollection, Membership } from '@/domain/documents';
 import { buildSectionView, type SectionView } from '@/domain/section-view';
+import type { OutboxEntry } from '@/domain/writes';
 import type { YouthHistory } from '@/domain/youth-progress';
 
 import { ConfirmedDocuments } from './confirmed-documents';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Outbox } from './outbox';
-import { getShardName, overlayOutboxEntries, parseShardName, type Shard } from './shards';
+import { isCreation } from './outbox-rules';
+import { getDownloadProgress, isDownloaded } from './pull-state';
+import {
+  getShardName,
+  getWriteShardName,
+  overlayOutboxEntries,
+  parseShardName,
+  type Shard,
+} from './shards';
 import { getSectionPrefix } from './storage-keys';
 
 /** One section as the user sees it: confirmed documents overlaid with the outbox, memoized per shard. */
@@ -49,7 +59,7 @@ export class SectionStore {
   getView(membership: Membership): SectionView | null {
     if (!this.isViewStale && this.view?.membership === membership) return this.view;
     const [section] = this.getDocuments('sections');
-    if (!section || this.confirmed.getDownloadProgress() < 1) return null;
+    if (!section || !isDownloaded(this.confirmed.pullState)) return null;
 
     this.view = buildSectionView(
       {
@@ -67,6 +77,22 @@ export class SectionStore {
     );
     this.isViewStale = false;
     return this.view;
+  }
+
+  getDownloadProgress(): number {
+    const youthIds = this.getDocuments('youth').map(({ id }) => id);
+    return getDownloadProgress(this.confirmed.pullState, youthIds);
+  }
+
+  /** Returns those of `entries` that create a document which the server has already confirmed. */
+  listConfirmedCreations(entries: readonly OutboxEntry[]): OutboxEntry[] {
+    const creations = entries.filter(({ write }) => isCreation(write));
+    return [...groupBy(creations, ({ write }) => getWriteShardName(write))].flatMap(
+      ([shardName, group]) => {
+        const documentById = indexById(this.confirmed.getShard(shardName));
+        return group.filter(({ write }) => documentById.has(write.id));
+      },
+    );
   }
 
   getDocuments<Name extends CollectionName>(

@@ -2,6 +2,8 @@ import { indexById } from '@/domain/collections';
 import type { CollectionName, LocalDocument } from '@/domain/documents';
 import { isHistoryWrite, type DocumentWrite, type OutboxEntry } from '@/domain/writes';
 
+import { isCreation } from './outbox-rules';
+
 /** The documents stored under one key: a whole collection, or one youth's part of a history collection. */
 export type Shard = readonly LocalDocument[];
 
@@ -57,8 +59,8 @@ function applyWrite(
   } else if (write.operation === 'merge') {
     if (storedDocument)
       documentById.set(write.id, { ...storedDocument, ...write.fields, ...metadata });
-  } else if (!(storedDocument && isHistoryWrite(write))) {
-    // History is immutable, so a copy that was already pulled is kept.
+  } else if (!(storedDocument && isCreation(write))) {
+    // A copy that was already pulled is at least as new as its creation.
     documentById.set(write.id, { id: write.id, ...write.fields, ...metadata });
   }
 }

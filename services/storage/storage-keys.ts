@@ -13,6 +13,10 @@ export function getUserDataKey(userId: string, name: string): string {
   return `${DATA_PREFIX}${userId}/${name}`;
 }
 
+export function getAllSectionsPrefix(userId: string): string {
+  return getUserDataKey(userId, 'sections/');
+}
+
 export function getSectionPrefix(userId: string, sectionId: string): string {
-  return getUserDataKey(userId, `sections/${sectionId}/`);
+  return `${getAllSectionsPrefix(userId)}${sectionId}/`;
 }

@@ -1,19 +1,20 @@
-import { MINUTE_MS } from '@/domain/dates';
-import type { CollectionName, LocalDocument, Membership, UserProfile } from '@/domain/documents';
+import type { Mutex } from 'async-mutex';
+
+import type { Membership, UserProfile } from '@/domain/documents';
 import { SYNCED_COLLECTIONS } from '@/domain/sync-collections';
 import type { RemoteDatabase } from '@/services/backend';
 import type { LocalStore } from '@/services/storage/local-store';
 
-import { Subscription, type SubscriptionHandle, type SubscriptionStatus } from './subscription';
-
-/** `syncedAt` is request time and not commit order, so each pull starts before the cursor. */
-const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
+import { createCollectionListener } from './collection-listener';
+import { Subscription, type Listener, type SubscriptionHandle } from './subscription';
 
 export interface PullerOptions {
   store: LocalStore;
   database: RemoteDatabase;
   storeProfile: (profile: Pick<UserProfile, 'displayName'>) => Promise<void>;
-  onStatusChanged: (status: SubscriptionStatus) => void;
+  serverEventQueue: Mutex;
+  onStatusChanged: () => void;
+  onPageStored: () => void;
 }
 
 /** Keeps one listener on each collection of each section that the user belongs to. */
@@ -23,16 +24,14 @@ export class Puller {
   private readonly subscriptionsByEnrollment = new Map<string, SubscriptionHandle[]>();
 
   constructor(private readonly options: PullerOptions) {
-    const { store, database, storeProfile, onStatusChanged } = options;
-    this.membershipSubscription = new Subscription<Membership>({
+    const { store, database, storeProfile } = options;
+    this.membershipSubscription = this.createSubscription<Membership>({
       listen: database.listenToOwnMemberships,
-      storeSnapshot: (memberships) => store.storeMemberships(memberships),
-      onStatusChanged,
+      storeSnapshot: (memberships) => store.syncStore.storeMemberships(memberships),
     });
-    this.profileSubscription = new Subscription<Pick<UserProfile, 'displayName'>>({
+    this.profileSubscription = this.createSubscription<Pick<UserProfile, 'displayName'>>({
       listen: database.listenToProfile,
       storeSnapshot: async ([profile]) => profile && storeProfile(profile),
-      onStatusChanged,
     });
   }
 
@@ -50,10 +49,7 @@ export class Puller {
     }
     for (const [enrollment, membership] of membershipByEnrollment) {
       if (this.subscriptionsByEnrollment.has(enrollment)) continue;
-      const subscriptions = SYNCED_COLLECTIONS.map((name) =>
-        this.createSubscription(membership, name),
-      );
-      this.subscriptionsByEnrollment.set(enrollment, subscriptions);
+      this.subscriptionsByEnrollment.set(enrollment, this.createSectionSubscriptions(membership));
     }
     for (const subscription of this.listSubscriptions()) subscription.start();
   }
@@ -80,16 +76,16 @@ export class Puller {
     return [this.membershipSubscription, this.profileSubscription, ...sectionSubscriptions];
   }
 
-  private createSubscription(membership: Membership, collection: CollectionName) {
-    const { store, database, onStatusChanged } = this.options;
-    return new Subscription<LocalDocument>({
-      listen: async (observer) => {
-        const cursor = await store.readCursor(membership.sectionId, collection);
-        const syncedAfter = cursor > 0 ? cursor - CURSOR_OVERLAP_MS : null;
-        return database.listenToCollection({ membership, collection, syncedAfter }, observer);
-      },
-      storeSnapshot: (documents) => store.storeSnapshot(membership, collection, documents),
-      onStatusChanged,
-    });
+  private createSectionSubscriptions(membership: Membership): SubscriptionHandle[] {
+    const { store, database, onPageStored } = this.options;
+    const context = { store: store.syncStore, database, membership, onPageStored };
+    return SYNCED_COLLECTIONS.map((collection) =>
+      this.createSubscription(createCollectionListener(context, collection)),
+    );
+  }
+
+  private createSubscription<Document>(listener: Listener<Document>): SubscriptionHandle {
+    const { onStatusChanged, serverEventQueue } = this.options;
+    return new Subscription({ ...listener, onStatusChanged }, serverEventQueue);
   }
 }

@@ -1,3 +1,5 @@
+import type { Mutex } from 'async-mutex';
+
 import type { OutboxEntry } from '@/domain/writes';
 import type { RemoteDatabase } from '@/services/backend';
 import type { LocalStore } from '@/services/storage/local-store';
@@ -7,31 +9,36 @@ const MAX_BATCH_SIZE = 100;
 interface PusherOptions {
   store: LocalStore;
   database: RemoteDatabase;
+  serverEventQueue: Mutex;
   /** Called after each reply from the server has been stored. */
   onProgress: () => void;
+}
+
+function isPending({ state }: OutboxEntry): boolean {
+  return state === 'pending';
 }
 
 /** Sends the pending outbox entries in order, with one batch in flight per section. */
 export class Pusher {
   private readonly activeSectionIds = new Set<string>();
-  /** Sections whose last push ended in an error. They wait for `resume`. */
-  private readonly pausedSectionIds = new Set<string>();
 
   constructor(private readonly options: PusherOptions) {}
 
   hasPendingEntries(): boolean {
-    return this.listPendingEntries().length > 0;
+    return this.options.store.listOutboxEntries().some(isPending);
   }
 
-  /** Starts to push every section, including the paused ones. */
-  resume(): void {
-    this.pausedSectionIds.clear();
-    const sectionIds = new Set(this.listPendingEntries().map(({ write }) => write.sectionId));
-    for (const sectionId of sectionIds) void this.pushSection(sectionId);
+  /** Starts to push each section that has pending entries and no batch in flight. */
+  start(): void {
+    for (const entry of this.options.store.listOutboxEntries()) {
+      const { sectionId } = entry.write;
+      if (isPending(entry) && !this.activeSectionIds.has(sectionId)) {
+        void this.pushSection(sectionId);
+      }
+    }
   }
 
-  async pushSection(sectionId: string): Promise<void> {
-    if (this.activeSectionIds.has(sectionId) || this.pausedSectionIds.has(sectionId)) return;
+  private async pushSection(sectionId: string): Promise<void> {
     this.activeSectionIds.add(sectionId);
     try {
       let batch = this.getNextBatch(sectionId);
@@ -40,34 +47,32 @@ export class Pusher {
         batch = this.getNextBatch(sectionId);
       }
     } catch {
-      // The entries stay pending, and the sync engine's back-off timer calls `resume`.
-      this.pausedSectionIds.add(sectionId);
+      // The entries stay pending, and the sync engine's retry timer calls `start`.
     } finally {
       this.activeSectionIds.delete(sectionId);
     }
   }
 
-  private listPendingEntries(): OutboxEntry[] {
-    return this.options.store.listOutboxEntries().filter(({ state }) => state === 'pending');
-  }
-
   private getNextBatch(sectionId: string): OutboxEntry[] {
-    return this.listPendingEntries()
-      .filter(({ write }) => write.sectionId === sectionId)
+    return this.options.store
+      .listOutboxEntries()
+      .filter((entry) => isPending(entry) && entry.write.sectionId === sectionId)
       .slice(0, MAX_BATCH_SIZE);
   }
 
   /** The server refuses a batch as a whole, so a refused batch is sent again one entry at a time. */
   private async pushBatch(sectionId: string, batch: readonly OutboxEntry[]): Promise<void> {
-    const { store, database, onProgress } = this.options;
+    const { store, database, serverEventQueue, onProgress } = this.options;
     const result = await database.commit(batch.map(({ write }) => write));
+    const [firstEntry] = batch;
     if (result === 'accepted') {
-      await store.confirmEntries(sectionId, batch);
-    } else if (batch.length === 1) {
-      await store.failEntries(batch);
+      await serverEventQueue.runExclusive(() => store.syncStore.confirmEntries(sectionId, batch));
+    } else if (firstEntry && batch.length === 1) {
+      await serverEventQueue.runExclusive(() => store.syncStore.failEntry(firstEntry));
     } else {
       for (const entry of batch) {
-        if (store.isPending(entry)) await this.pushBatch(sectionId, [entry]);
+        const pendingEntry = store.syncStore.findPendingEntry(entry);
+        if (pendingEntry) await this.pushBatch(sectionId, [pendingEntry]);
       }
     }
     onProgress();

@@ -1,11 +1,20 @@
+import { Mutex } from 'async-mutex';
+
 import type { SnapshotObserver } from '@/services/backend';
 import type { Unsubscribe } from '@/services/emitter';
 
 export type SubscriptionStatus = 'stopped' | 'waiting' | 'current' | 'failed';
 
-interface SubscriptionOptions<Document> {
-  listen: (observer: SnapshotObserver<Document>) => Unsubscribe | Promise<Unsubscribe>;
+export interface Listener<Document> {
+  /** `signal` is aborted when the subscription stops or fails. */
+  listen: (
+    observer: SnapshotObserver<Document>,
+    signal: AbortSignal,
+  ) => Unsubscribe | Promise<Unsubscribe>;
   storeSnapshot: (documents: Document[]) => Promise<void>;
+}
+
+interface SubscriptionOptions<Document> extends Listener<Document> {
   onStatusChanged: (status: SubscriptionStatus) => void;
 }
 
@@ -24,8 +33,14 @@ export class Subscription<Document> implements SubscriptionHandle {
   status: SubscriptionStatus = 'stopped';
 
   private abortController = new AbortController();
+  /** Tells a snapshot that arrived before `markWaiting` from one that arrived after it. */
+  private connectionCount = 0;
 
-  constructor(private readonly options: SubscriptionOptions<Document>) {}
+  /** Subscriptions that share a `queue` store their snapshots in their order of arrival. */
+  constructor(
+    private readonly options: SubscriptionOptions<Document>,
+    private readonly queue = new Mutex(),
+  ) {}
 
   /** Starts the listener if it is stopped or has failed. */
   start(): void {
@@ -33,27 +48,7 @@ export class Subscription<Document> implements SubscriptionHandle {
     this.status = 'waiting';
     this.abortController = new AbortController();
     const { signal } = this.abortController;
-
-    let queue = Promise.resolve();
-    const enqueue = (task: () => void | Promise<void>) => {
-      queue = queue
-        .then(() => (signal.aborted ? undefined : task()))
-        .catch(() => this.setStatus('failed', signal));
-    };
-
-    enqueue(async () => {
-      const unsubscribe = await this.options.listen({
-        onSnapshot: (documents) =>
-          enqueue(async () => {
-            await this.options.storeSnapshot(documents);
-            this.setStatus('current', signal);
-          }),
-        onDisconnect: () => enqueue(() => this.setStatus('waiting', signal)),
-        onError: () => enqueue(() => this.setStatus('failed', signal)),
-      });
-      if (signal.aborted) unsubscribe();
-      else signal.addEventListener('abort', unsubscribe);
-    });
+    this.listen(signal).catch(() => this.setStatus('failed', signal));
   }
 
   stop(): void {
@@ -63,7 +58,33 @@ export class Subscription<Document> implements SubscriptionHandle {
 
   /** Requires a new server snapshot before the subscription counts as current again. */
   markWaiting(): void {
+    this.connectionCount += 1;
     if (this.status === 'current') this.status = 'waiting';
+  }
+
+  private async listen(signal: AbortSignal): Promise<void> {
+    const enqueue = (task: () => void | Promise<void>) =>
+      void this.queue.runExclusive(async () => {
+        try {
+          if (!signal.aborted) await task();
+        } catch {
+          this.setStatus('failed', signal);
+        }
+      });
+    const observer: SnapshotObserver<Document> = {
+      onSnapshot: (documents) => {
+        const { connectionCount } = this;
+        enqueue(async () => {
+          await this.options.storeSnapshot(documents);
+          if (connectionCount === this.connectionCount) this.setStatus('current', signal);
+        });
+      },
+      onDisconnect: () => enqueue(() => this.setStatus('waiting', signal)),
+      onError: () => enqueue(() => this.setStatus('failed', signal)),
+    };
+    const unsubscribe = await this.options.listen(observer, signal);
+    if (signal.aborted) unsubscribe();
+    else signal.addEventListener('abort', unsubscribe);
   }
 
   private setStatus(status: SubscriptionStatus, signal: AbortSignal): void {

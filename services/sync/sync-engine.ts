@@ -1,16 +1,19 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { MINUTE_MS } from '@/domain/dates';
 import type { EpochMs } from '@/domain/documents';
 import type { RemoteDatabase } from '@/services/backend';
 import { Emitter, waitUntil, type Unsubscribe } from '@/services/emitter';
-import type { LocalStore, StoreEvent } from '@/services/storage/local-store';
+import type { LocalStore } from '@/services/storage/local-store';
 
 import { Puller, type PullerOptions } from './puller';
 import { Pusher } from './pusher';
 import { Timer } from './timer';
 
 const MIN_RETRY_DELAY_MS = 10_000;
-const MAX_RETRY_DELAY_MS = 120_000;
+/** A retry restarts a silent connection, so this is the longest that one page or batch may take. */
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 /** How long the server may be silent before the app reports that it is offline. */
 const CONNECT_TIMEOUT_MS = 4_000;
 const SYNC_TIMEOUT_MS = 20_000;
@@ -40,17 +43,23 @@ export class SyncEngine {
   private readonly retryTimer = new Timer(() => this.retry());
   private readonly offlineTimer = new Timer(() => this.reportOffline());
   private retryDelayMs = MIN_RETRY_DELAY_MS;
-  private unsubscribeFromStore: Unsubscribe | null = null;
+  private storeSubscriptions: Unsubscribe[] = [];
 
   constructor(private readonly options: SyncEngineOptions) {
     const { store, database, storeProfile, lastSyncedAt } = options;
     this.status = createStore<SyncStatus>(() => ({ connection: 'connecting', lastSyncedAt }));
-    this.pusher = new Pusher({ store, database, onProgress: () => this.handlePushProgress() });
+    // Snapshots and commit results are stored in their order of arrival. Otherwise a snapshot from
+    // before an edit could replace the confirmed copy of that edit.
+    const serverEventQueue = new Mutex();
+    const onProgress = () => this.handleProgress();
+    this.pusher = new Pusher({ store, database, serverEventQueue, onProgress });
     this.puller = new Puller({
       store,
       database,
       storeProfile,
+      serverEventQueue,
       onStatusChanged: () => this.updateStatus(),
+      onPageStored: onProgress,
     });
     this.offlineTimer.start(CONNECT_TIMEOUT_MS);
   }
@@ -58,15 +67,21 @@ export class SyncEngine {
   /** Call once Firebase Auth has the store's user. */
   start(): void {
     if (this.isRunning()) return;
-    this.unsubscribeFromStore = this.options.store.events.subscribe((event) =>
-      this.handleStoreEvent(event),
-    );
+    const { store } = this.options;
+    this.storeSubscriptions = [
+      store.events.subscribe(({ type }) => {
+        if (type === 'memberships_changed') this.puller.start();
+      }),
+      store.entriesQueued.subscribe(() => {
+        this.pusher.start();
+        this.retryTimer.start(this.retryDelayMs);
+      }),
+    ];
     this.resume();
   }
 
   stop(): void {
-    this.unsubscribeFromStore?.();
-    this.unsubscribeFromStore = null;
+    for (const unsubscribe of this.storeSubscriptions.splice(0)) unsubscribe();
     this.puller.stop();
     this.retryTimer.cancel();
     this.offlineTimer.cancel();
@@ -95,7 +110,7 @@ export class SyncEngine {
   }
 
   private isRunning(): boolean {
-    return this.unsubscribeFromStore !== null;
+    return this.storeSubscriptions.length > 0;
   }
 
   private isSynced(): boolean {
@@ -104,7 +119,7 @@ export class SyncEngine {
 
   private resume(): void {
     this.puller.start();
-    this.pusher.resume();
+    this.pusher.start();
     this.updateStatus();
   }
 
@@ -128,17 +143,9 @@ export class SyncEngine {
     this.retryDelayMs = MIN_RETRY_DELAY_MS;
   }
 
-  private handleStoreEvent(event: StoreEvent): void {
-    if (event.type === 'memberships_changed') {
-      this.puller.start();
-    } else if (event.type === 'section_changed') {
-      void this.pusher.pushSection(event.sectionId);
-      this.retryTimer.start(this.retryDelayMs);
-    }
-  }
-
-  private handlePushProgress(): void {
-    this.resetBackoff();
+  /** Keeps the delay, which has grown to fit a slow link, until everything is synced. */
+  private handleProgress(): void {
+    this.retryTimer.cancel();
     this.updateStatus();
   }
 
