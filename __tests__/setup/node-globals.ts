@@ -14,4 +14,6 @@ export const NODE_GLOBALS = {
   ReadableStream,
   URL,
   URLSearchParams,
+  // Beside Node's `Buffer`, @exodus/bytes expects Node's decoder. Expo's knows only UTF-8.
+  TextDecoder,
 };
