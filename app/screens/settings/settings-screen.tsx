@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { ReminderSettingsGroup } from '@/components/reminders/reminder-settings-group';
 import { AccountGroup } from '@/components/settings/account-group';
 import { ProfileCard } from '@/components/settings/profile-card';
 import { SectionsGroup } from '@/components/settings/sections-group';
@@ -14,6 +15,9 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
     <FormScreen title="Settings" onBack={() => navigation.goBack()}>
       <ProfileCard />
       <SyncGroup onOpenNotSent={() => navigation.navigate('NotSent')} />
+      <ReminderSettingsGroup
+        onOpenSection={(sectionId) => navigation.navigate('ReminderSettings', { sectionId })}
+      />
       <ThemeGroup />
       <SectionsGroup onOpenPicker={() => navigation.popTo('Home')} />
       <AccountGroup onDeleteAccount={() => navigation.navigate('DeleteAccount')} />
