@@ -1,7 +1,6 @@
 import type { PushMessage, PushReceiver } from '@/domain/reminders/push-gateway';
 import type { RemoteDatabase } from '@/services/backend';
-import { Emitter } from '@/services/emitter';
-import { Subscription } from '@/services/sync/subscription';
+import { Emitter, type Unsubscribe } from '@/services/emitter';
 import { Timer } from '@/services/sync/timer';
 
 const RESTART_DELAY_MS = 60_000;
@@ -12,19 +11,19 @@ export function createFirestorePushReceiver(database: RemoteDatabase): PushRecei
 
   return {
     register(userId) {
-      const restartTimer = new Timer(() => subscription.start());
-      const subscription: Subscription<PushMessage> = new Subscription({
-        listen: (observer) => database.listenToNotifications(userId, observer),
-        storeSnapshot: (newMessages) =>
-          Promise.resolve(newMessages.forEach((message) => messages.emit(message))),
-        onStatusChanged: (status) => {
-          if (status === 'failed') restartTimer.start(RESTART_DELAY_MS);
-        },
+      const startListener = (): Unsubscribe =>
+        database.listenToNotifications(userId, {
+          onSnapshot: (newMessages) => newMessages.forEach((message) => messages.emit(message)),
+          onDisconnect: () => {},
+          onError: () => restartTimer.start(RESTART_DELAY_MS),
+        });
+      let stopListener = startListener();
+      const restartTimer = new Timer(() => {
+        stopListener = startListener();
       });
-      subscription.start();
       return () => {
         restartTimer.cancel();
-        subscription.stop();
+        stopListener();
       };
     },
     onReceive: (handler) => messages.subscribe(handler),
