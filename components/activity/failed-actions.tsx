@@ -5,9 +5,11 @@ import type { SwipeAction } from '@/components/ui/swipe-list';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/layout';
 import type { Role } from '@/domain/documents';
-import { canRetryEntries } from '@/domain/feed/not-sent';
+import { canRetryEntries, findFailedEntries } from '@/domain/feed/not-sent';
 import type { OutboxEntry } from '@/domain/writes';
 import { useFailedEntryActions } from '@/hooks/use-failed-entry-actions';
+import { useMembership } from '@/hooks/use-section';
+import { useOutbox } from '@/hooks/use-sync';
 
 export function createDiscardAction(onPress: () => void): SwipeAction {
   return { label: 'Discard', icon: 'delete-outline', tone: 'red', onPress };
@@ -42,6 +44,16 @@ export function FailedActions({ entries, role, description }: FailedActionsProps
       )}
     </Row>
   );
+}
+
+interface FailedDocumentActionsProps extends Pick<FailedActionsProps, 'description'> {
+  /** Revisions or rank changes of the open section. Only the failed ones are affected. */
+  documents: readonly { id: string }[];
+}
+
+export function FailedDocumentActions({ documents, description }: FailedDocumentActionsProps) {
+  const entries = findFailedEntries(useOutbox().entries, documents);
+  return <FailedActions entries={entries} role={useMembership().role} description={description} />;
 }
 
 const styles = StyleSheet.create({ actions: { marginTop: -SPACING.sm } });

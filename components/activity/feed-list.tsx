@@ -4,7 +4,7 @@ import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
 import { SwipeList } from '@/components/ui/swipe-list';
 import type { IsoDate } from '@/domain/documents';
 import { groupFeedByDay } from '@/domain/feed/feed';
-import type { FeedItem } from '@/domain/feed/feed-item';
+import { listItemEntries, type FeedItem } from '@/domain/feed/feed-item';
 import { findFailedEntries } from '@/domain/feed/not-sent';
 import { useFailedEntryActions } from '@/hooks/use-failed-entry-actions';
 import { useSection } from '@/hooks/use-section';
@@ -65,7 +65,9 @@ export function FeedList({ items, header, emptyState, onEndReached, onOpenYouth 
       )}
       getAction={(item) =>
         item.syncState === 'failed'
-          ? createDiscardAction(() => void discard(findFailedEntries(outbox.entries, item)))
+          ? createDiscardAction(
+              () => void discard(findFailedEntries(outbox.entries, listItemEntries(item))),
+            )
           : undefined
       }
       ListHeaderComponent={header}

@@ -3,13 +3,11 @@ import { memo } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { CardSegment, type SegmentPosition } from '@/components/ui/card-segment';
 import { Touchable } from '@/components/ui/touchable';
-import type { FeedItem } from '@/domain/feed/feed-item';
-import { findFailedEntries } from '@/domain/feed/not-sent';
+import { listItemEntries, type FeedItem } from '@/domain/feed/feed-item';
 import { describeFeedItem, formatSentence } from '@/domain/feed/sentences';
 import { getFullName } from '@/domain/text';
-import { useOutbox } from '@/hooks/use-sync';
 
-import { FailedActions } from './failed-actions';
+import { FailedDocumentActions } from './failed-actions';
 import { MergeNotes } from './feed-notes';
 import { feedRowStyles } from './feed-row-styles';
 import { FeedSummary, type FeedContext } from './feed-summary';
@@ -46,17 +44,12 @@ export const FeedRow = memo(function FeedRow({
           </FeedSummary>
         </Touchable>
       )}
-      {item.syncState === 'failed' && <FeedRowActions item={item} context={context} />}
+      {item.syncState === 'failed' && (
+        <FailedDocumentActions
+          documents={listItemEntries(item)}
+          description={formatSentence(describeFeedItem(item, context.catalog))}
+        />
+      )}
     </CardSegment>
   );
 });
-
-function FeedRowActions({ item, context }: Pick<FeedRowProps, 'item' | 'context'>) {
-  return (
-    <FailedActions
-      entries={findFailedEntries(useOutbox().entries, item)}
-      role={context.membership.role}
-      description={formatSentence(describeFeedItem(item, context.catalog))}
-    />
-  );
-}

@@ -52,7 +52,7 @@ export function CatchUpForm({ progress, rank, onClose }: CatchUpFormProps) {
   return (
     <Screen>
       <ScreenHeader
-        title="Catch up"
+        title="Record several"
         onBack={onClose}
         actions={selectedIds.size > 0 && <TextButton label="Clear" onPress={() => selectIds([])} />}
       />

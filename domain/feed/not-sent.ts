@@ -9,7 +9,7 @@ import {
   type OutboxEntry,
 } from '@/domain/writes';
 
-import { getRankName, getRequirementTitle, listItemEntries, type FeedItem } from './feed-item';
+import { getRankName, getRequirementTitle } from './feed-item';
 import { formatSentence, getRankChangeVerb, getRevisionVerb } from './sentences';
 
 /** The failed entries of one user action. They are retried or discarded together. */
@@ -54,12 +54,12 @@ export function listNotSentItems(outboxEntries: readonly OutboxEntry[]): NotSent
   });
 }
 
-/** Returns the failed entries that `item` shows, with their failed undos. */
+/** Returns the failed entries that write or undo one of `documents`. */
 export function findFailedEntries(
   outboxEntries: readonly OutboxEntry[],
-  item: FeedItem,
+  documents: readonly { id: string }[],
 ): OutboxEntry[] {
-  const ids = new Set(listItemEntries(item).map(({ id }) => id));
+  const ids = new Set(documents.map(({ id }) => id));
   return listFailedEntries(outboxEntries).filter(({ write }) =>
     ids.has(getUndoneId(write) ?? write.id),
   );

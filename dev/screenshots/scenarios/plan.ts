@@ -1,8 +1,9 @@
 import type { Scenarios } from '@/dev/screenshots/scenario';
 
 export const scenarios: Scenarios = {
-  plan: async ({ signIn, press, fill, waitForText, capture }) => {
+  plan: async ({ signIn, press, fill, waitForText, capture, sample }) => {
     await signIn('leader');
+    await press(sample.troop.name);
     await press('Plan');
     await waitForText('Most needed');
     await capture('plan');
@@ -26,5 +27,26 @@ export const scenarios: Scenarios = {
     await press('Add a note');
     await fill('Note', 'Practised in pairs at the hall.');
     await capture('group-record-note');
+  },
+
+  'catch-up': async ({ signIn, press, waitForText, capture, sample }) => {
+    await signIn('leader');
+    await press(sample.troop.name);
+    await press(/^Amara Diallo/);
+    await press('More');
+    await press('Record several');
+    await press('All that are left');
+    await waitForText(/^Save \d/);
+    await capture('catch-up');
+  },
+
+  'plan-empty': async ({ signIn, press, waitForText, capture, sample, firestore }) => {
+    const crewYouth = await firestore.collection(`sections/${sample.crew.id}/youth`).get();
+    await Promise.all(crewYouth.docs.map(({ ref }) => ref.update({ archived: true })));
+    await signIn('coordinator');
+    await press(sample.crew.name);
+    await press('Plan');
+    await waitForText('No youth to plan for yet');
+    await capture('plan-no-youth');
   },
 };
