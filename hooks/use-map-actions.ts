@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { recordProgress } from '@/domain/commands/record-progress';
 import { undoRankChange } from '@/domain/commands/undo';
 import type { RankChange, Requirement, Youth } from '@/domain/documents';
+import { getRankName } from '@/domain/feed/feed-item';
 
 import { useConfirm } from './use-confirm';
 import { useSave } from './use-save';
@@ -24,7 +25,7 @@ export function useMapActions({ id: youthId, firstName }: Youth) {
   );
 
   async function confirmUndoRankChange(change: RankChange): Promise<void> {
-    const rankName = catalog.rankById.get(change.fromRankId)?.name ?? 'the earlier rank';
+    const rankName = getRankName(catalog, change.fromRankId);
     const isConfirmed = await confirm({
       title: `Move ${firstName} back to ${rankName}?`,
       message: 'This undoes your rank change. Every record stays as it is.',

@@ -29,6 +29,8 @@ interface ProgressMapProps {
   actions: ReactNode;
   /** Shown between the trail and the requirements. */
   notices: ReactNode;
+  /** Shown under the last requirement. */
+  footer?: ReactNode;
   onBack?: () => void;
   onOpenRequirement: (requirement: Requirement) => void;
   /** Without these two, the map has no edit controls. */
@@ -42,6 +44,7 @@ export function ProgressMap({
   selection: { stages, selectedStage, selectStage },
   actions,
   notices,
+  footer,
   onBack,
   onOpenRequirement,
   onMarkDone,
@@ -107,14 +110,16 @@ export function ProgressMap({
             </Column>
           </>
         }
-        ListFooterComponentStyle={[styles.gutter, styles.history]}
         ListFooterComponent={
-          <RankHistory
-            progress={progress}
-            stages={stages}
-            today={today}
-            onUndo={onUndoRankChange}
-          />
+          <Column gap="lg" style={[styles.gutter, styles.footer]}>
+            {footer}
+            <RankHistory
+              progress={progress}
+              stages={stages}
+              today={today}
+              onUndo={onUndoRankChange}
+            />
+          </Column>
         }
       />
     </View>
@@ -125,5 +130,5 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   gutter: { paddingHorizontal: SPACING.lg },
   summary: { paddingTop: SPACING.md },
-  history: { paddingTop: SPACING.lg },
+  footer: { paddingTop: SPACING.lg },
 });

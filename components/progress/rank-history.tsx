@@ -9,6 +9,7 @@ import { SyncBadge } from '@/components/ui/sync-badge';
 import { TextButton } from '@/components/ui/text-button';
 import { findUndoableRankChange } from '@/domain/commands/undo';
 import type { IsoDate, RankChange } from '@/domain/documents';
+import { getRankName } from '@/domain/feed/feed-item';
 import type { Stage } from '@/domain/rank-stages';
 import { getAuthorName } from '@/domain/section-view';
 import type { YouthProgress } from '@/domain/youth-progress';
@@ -29,7 +30,7 @@ export function RankHistory({ progress, stages, today, onUndo }: RankHistoryProp
   const undoableChange = findUndoableRankChange(progress, view.membership.userId);
 
   function renderChange(change: RankChange) {
-    const rankName = view.catalog.rankById.get(change.toRankId)?.name ?? 'another rank';
+    const rankName = getRankName(view.catalog, change.toRankId);
     const verb = change.changeType === 'promotion' ? 'Moved up to' : 'Rank changed to';
     const stageIndex = stages.findIndex(({ id }) => id === change.toRankId);
     return (

@@ -107,7 +107,7 @@ export function RecordEditor({ youth, requirement, record, subtitle, onClose }: 
         error={formState.errors.note?.message}
         onChangeText={(note) => setValue('note', note, { shouldValidate: true })}
       />
-      <RecordHistory record={record} today={today} />
+      <RecordHistory youth={youth} record={record} today={today} />
     </Sheet>
   );
 }

@@ -1,36 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { FailedActions } from '@/components/activity/failed-actions';
+import { FeedNote } from '@/components/activity/feed-notes';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
 import { GroupLabel } from '@/components/ui/group-label';
 import { Row } from '@/components/ui/row';
 import { SyncBadge } from '@/components/ui/sync-badge';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { toIsoDate } from '@/domain/dates';
-import type { IsoDate } from '@/domain/documents';
-import { getRecordedAt } from '@/domain/history';
-import type { ProgressRecord, RevisionOutcome } from '@/domain/progress-record';
+import type { IsoDate, Youth } from '@/domain/documents';
+import { getRecordItem, type RecordItem } from '@/domain/feed/feed-item';
+import { findFailedEntries } from '@/domain/feed/not-sent';
+import { explainBlockedRevert } from '@/domain/feed/sentences';
+import type { ProgressRecord } from '@/domain/progress-record';
 import { getAuthorName } from '@/domain/section-view';
 import { useSection } from '@/hooks/use-section';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { useOutbox } from '@/hooks/use-sync';
 import { formatRelativeDate, formatTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/format-name';
 import { describeRevision } from '@/utils/format-record';
 
+interface RecordHistoryProps {
+  youth: Youth;
+  record: ProgressRecord;
+  today: IsoDate;
+}
+
 /** Every save of `record`, newest first. */
-export function RecordHistory({ record, today }: { record: ProgressRecord; today: IsoDate }) {
+export function RecordHistory({ youth, record, today }: RecordHistoryProps) {
+  const { catalog } = useSection();
   if (record.history.length === 0) return null;
-  const replacedNoteIds = new Set(
-    record.history.map(({ replacedNoteRevision }) => replacedNoteRevision?.id),
-  );
+  const items = record.history.map((outcome) => getRecordItem(outcome, youth, catalog)).reverse();
+  const replacedNoteIds = new Set(items.map((item) => item.replacedNoteRevision?.id));
 
   return (
     <Column>
       <GroupLabel>History</GroupLabel>
-      {[...record.history].reverse().map((outcome) => (
-        <HistoryEntry
-          key={outcome.revision.id}
-          outcome={outcome}
-          isNoteReplaced={replacedNoteIds.has(outcome.revision.id)}
+      {items.map((item) => (
+        <HistoryRow
+          key={item.key}
+          item={item}
+          isNoteReplaced={replacedNoteIds.has(item.revision.id)}
           today={today}
         />
       ))}
@@ -38,25 +50,26 @@ export function RecordHistory({ record, today }: { record: ProgressRecord; today
   );
 }
 
-interface HistoryEntryProps {
-  outcome: RevisionOutcome;
+interface HistoryRowProps {
+  item: RecordItem;
   isNoteReplaced: boolean;
   today: IsoDate;
 }
 
-function HistoryEntry({ outcome, isNoteReplaced, today }: HistoryEntryProps) {
-  const styles = useStyles();
+function HistoryRow({ item, isNoteReplaced, today }: HistoryRowProps) {
   const view = useSection();
-  const { revision, blockedByUserId } = outcome;
-  const recordedAt = getRecordedAt(revision);
+  const outbox = useOutbox();
+  const { revision, recordedAt, syncState } = item;
+  const description = describeRevision(revision, today);
+  const blockedRevertText = explainBlockedRevert(item, view);
 
   return (
     <>
       <Divider />
-      <Column gap="xxs" style={styles.entry}>
+      <Column gap="xxs" style={styles.row}>
         <Row justify="space-between">
-          <AppText variant="bodyStrong">{describeRevision(revision, today)}</AppText>
-          {revision.outboxState && <SyncBadge state={revision.outboxState} />}
+          <AppText variant="bodyStrong">{description}</AppText>
+          {syncState !== 'synced' && <SyncBadge state={syncState} />}
         </Row>
         <AppText variant="caption" color="textMuted">
           {joinDetails([
@@ -64,33 +77,20 @@ function HistoryEntry({ outcome, isNoteReplaced, today }: HistoryEntryProps) {
             `${formatRelativeDate(toIsoDate(recordedAt), today)}, ${formatTime(recordedAt)}`,
           ])}
         </AppText>
-        {blockedByUserId && (
-          <AppText variant="caption">
-            It stayed done. {getAuthorName(view, blockedByUserId)} had already marked it done.
-          </AppText>
-        )}
         {!!revision.note && (
-          <Column gap="xxs" style={styles.note}>
-            {isNoteReplaced && (
-              <AppText variant="badge" color="textMuted">
-                Earlier note
-              </AppText>
-            )}
-            <AppText variant="caption">{revision.note}</AppText>
-          </Column>
+          <FeedNote label={isNoteReplaced ? 'Earlier note' : undefined} text={revision.note} />
         )}
+        {!!blockedRevertText && <FeedNote label="Still done" text={blockedRevertText} />}
       </Column>
+      {syncState === 'failed' && (
+        <FailedActions
+          entries={findFailedEntries(outbox.entries, item)}
+          role={view.membership.role}
+          description={description}
+        />
+      )}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  entry: { paddingHorizontal: SPACING.xxs },
-  note: {
-    marginTop: SPACING.xxs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.xxs } });

@@ -23,7 +23,7 @@ export interface RecordSheetProps {
 const STATE_TONES = { not_started: undefined, in_progress: 'yellow', done: 'green' } as const;
 
 /** The read-only record sheet of a youth member. */
-export function RecordViewer({ requirement, record, subtitle, onClose }: RecordSheetProps) {
+export function RecordViewer({ youth, requirement, record, subtitle, onClose }: RecordSheetProps) {
   const view = useSection();
   const today = useToday();
   return (
@@ -41,7 +41,7 @@ export function RecordViewer({ requirement, record, subtitle, onClose }: RecordS
           </Column>
         </Row>
       </Card>
-      <RecordHistory record={record} today={today} />
+      <RecordHistory youth={youth} record={record} today={today} />
     </Sheet>
   );
 }

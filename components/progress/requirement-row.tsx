@@ -40,45 +40,39 @@ export const RequirementRow = memo(function RequirementRow({
 
   return (
     <CardSegment position={isLast ? 'last' : 'middle'}>
-      <View style={styles.row}>
-        <ListRow
-          title={title}
-          accessibilityLabel={[title, status, note, isUnsent && syncState]
-            .filter(Boolean)
-            .join(', ')}
-          leadingControl={
-            <StateCheckBox
-              state={state}
-              label={title}
-              onPress={onMarkDone && (() => onCheck?.(requirement))}
-            />
-          }
-          onPress={() => onOpen(requirement)}
-        >
-          <Row gap="xs" justify="space-between" isWrapping>
-            <AppText variant="caption" color="textMuted">
-              {status}
-            </AppText>
-            {isUnsent && (
-              <View style={styles.badge}>
-                <SyncBadge state={syncState} />
-              </View>
-            )}
-          </Row>
-          {note !== '' && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              “{note}”
-            </AppText>
+      <ListRow
+        title={title}
+        accessibilityLabel={[title, status, note, isUnsent && syncState].filter(Boolean).join(', ')}
+        leadingControl={
+          <StateCheckBox
+            state={state}
+            label={title}
+            onPress={onMarkDone && (() => onCheck?.(requirement))}
+          />
+        }
+        onPress={() => onOpen(requirement)}
+      >
+        <Row gap="xs" justify="space-between" isWrapping>
+          <AppText variant="caption" color="textMuted">
+            {status}
+          </AppText>
+          {isUnsent && (
+            <View style={styles.badge}>
+              <SyncBadge state={syncState} />
+            </View>
           )}
-        </ListRow>
-      </View>
+        </Row>
+        {note !== '' && (
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            “{note}”
+          </AppText>
+        )}
+      </ListRow>
     </CardSegment>
   );
 });
 
 const styles = StyleSheet.create({
-  // Aligns the box, which is centered in a wider touch target, with the card's heading.
-  row: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   // Keeps the row's height, so that the rows below stay in place while a record syncs.
   badge: { marginVertical: -SPACING.xxs },
 });

@@ -12,15 +12,19 @@ import { useSection } from '@/hooks/use-section';
 import { joinDetails } from '@/utils/format-name';
 import { formatAge } from '@/utils/format-progress';
 
+/** A longer name is set smaller, so that it leaves room for the requirements. */
+const MAX_TITLE_LENGTH = 20;
+
 /** The youth's name on the sky of the trail, below the `MapTopBar`. */
 export function YouthHeading({ youth, today }: { youth: Youth; today: IsoDate }) {
   const { section, membership } = useSection();
+  const name = getFullName(youth);
   return (
     <Row gap="md" style={styles.heading}>
-      <Avatar id={youth.id} name={getFullName(youth)} />
+      <Avatar id={youth.id} name={name} />
       <Column gap="xxs" isFlexible>
-        <AppText role="heading" variant="title">
-          {getFullName(youth)}
+        <AppText role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+          {name}
         </AppText>
         <AppText variant="label" color="onScene">
           {joinDetails([
@@ -34,11 +38,5 @@ export function YouthHeading({ youth, today }: { youth: Youth; today: IsoDate })
 }
 
 const styles = StyleSheet.create({
-  // Overlaps the empty sky at the top of the trail.
-  heading: {
-    zIndex: 1,
-    marginTop: SIZE.touchTarget,
-    marginBottom: -SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-  },
+  heading: { marginTop: SIZE.touchTarget, paddingHorizontal: SPACING.lg },
 });

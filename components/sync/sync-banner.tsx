@@ -28,7 +28,7 @@ export function SyncBanner({ onOpenNotSent }: { onOpenNotSent: () => void }) {
           message={
             role === 'youth'
               ? 'Offline. New records will appear when you have signal.'
-              : 'Offline. Everything is saved on this phone.'
+              : 'Offline. All saved on this phone.'
           }
           detail={pendingCount > 0 ? `${pendingCount} pending` : undefined}
         />

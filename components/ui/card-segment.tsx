@@ -29,8 +29,8 @@ export function CardSegment({ position, children }: CardSegmentProps) {
       style={[
         styles.segment,
         getSurfaceStyle(useTheme()),
-        isTop ? styles.closedTop : styles.openTop,
-        isBottom ? styles.closedBottom : styles.openBottom,
+        isTop ? styles.closedTop : { borderTopWidth: 0 },
+        isBottom ? styles.closedBottom : { borderBottomWidth: 0 },
       ]}
     >
       {!isTop && <Divider />}
@@ -43,6 +43,4 @@ const styles = StyleSheet.create({
   segment: { paddingHorizontal: SPACING.md },
   closedTop: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
   closedBottom: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
-  openTop: { borderTopWidth: 0 },
-  openBottom: { borderBottomWidth: 0 },
 });

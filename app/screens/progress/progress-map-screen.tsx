@@ -4,12 +4,12 @@ import type { SectionScreenProps } from '@/app/navigation/routes';
 import { MapMenu } from '@/components/progress/map-menu';
 import { MilestoneCard } from '@/components/progress/milestone-card';
 import { ProgressMap } from '@/components/progress/progress-map';
+import { PromoteButton } from '@/components/progress/promote-button';
 import { PromotionCelebration } from '@/components/progress/promotion-celebration';
 import { UnavailableMap } from '@/components/progress/unavailable-map';
 import { MessageScreen } from '@/components/shell/message-screen';
 import { Footer } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
-import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
 import { FavoriteButton } from '@/components/youth/favorite-button';
 import type { Rank, Requirement } from '@/domain/documents';
@@ -21,7 +21,6 @@ import { useSection } from '@/hooks/use-section';
 import { useSetFavorite } from '@/hooks/use-set-favorite';
 import { useShareReport } from '@/hooks/use-share-report';
 import { useStageSelection } from '@/hooks/use-stage-selection';
-import { formatRemainingWork } from '@/utils/format-progress';
 
 type ScreenProps = SectionScreenProps<'ProgressMap'>;
 
@@ -57,6 +56,7 @@ function EditableMap({ navigation, progress, currentRank }: EditableMapProps) {
     ({ id }: Requirement) => navigation.navigate('RecordSheet', { youthId, requirementId: id }),
     [navigation, youthId],
   );
+  const promoteButton = <PromoteButton progress={progress} onPress={() => promote(progress)} />;
 
   return (
     <Screen isFullBleed>
@@ -74,18 +74,14 @@ function EditableMap({ navigation, progress, currentRank }: EditableMapProps) {
           </>
         }
         notices={progress.isFinished && <MilestoneCard progress={progress} />}
+        footer={!progress.canPromote && promoteButton}
         onBack={() => navigation.goBack()}
         onOpenRequirement={openRequirement}
         onMarkDone={markDone}
         onUndoRankChange={confirmUndoRankChange}
       />
-      <Footer isRaised hint={formatRemainingWork(progress)}>
-        <PixelButton
-          label="Promote to next rank"
-          isDisabled={!progress.canPromote}
-          onPress={() => promote(progress)}
-        />
-      </Footer>
+      {/* Until it is enabled, the button follows the requirements and leaves them the screen. */}
+      {progress.canPromote && <Footer isRaised>{promoteButton}</Footer>}
       {isMenuOpen && (
         <MapMenu
           youth={progress.youth}

@@ -4,10 +4,11 @@ export const scenarios: Scenarios = {
   'youth-list': async ({ signIn, press, fill, waitForText, scroll, setOffline, capture }) => {
     await signIn('coordinator');
     await press(/^3rd Riverside Troop/);
-    await waitForText('Amara Diallo');
+    await press('Not now');
     await capture('youth-list');
     await setOffline(true);
     await press('Add Noor Abbas to favorites');
+    await scroll(-2000);
     await waitForText('1 pending');
     await capture('youth-list-offline');
     await fill('Search youth', 'falcons');
@@ -19,6 +20,7 @@ export const scenarios: Scenarios = {
 
   'progress-map': async ({ signIn, press, fill, waitForText, scroll, setOffline, capture }) => {
     await signIn('leader');
+    await press(/^3rd Riverside Troop/);
     await fill('Search youth', 'Mei');
     await press(/^Mei Chen/);
     await waitForText('Otters patrol');
@@ -40,6 +42,7 @@ export const scenarios: Scenarios = {
 
   promotion: async ({ signIn, press, fill, waitForText, capture }) => {
     await signIn('leader');
+    await press(/^3rd Riverside Troop/);
     await fill('Search youth', 'Søren');
     await press(/^Søren/);
     await capture('progress-map-finished');
@@ -49,7 +52,7 @@ export const scenarios: Scenarios = {
     await press('Promote to next rank');
     await capture('promotion-confirmation');
     await press('Promote');
-    await waitForText('Rank up!');
+    await waitForText('moved up to');
     await capture('promotion-celebration');
   },
 
@@ -80,8 +83,7 @@ export const scenarios: Scenarios = {
   },
 
   'empty-section': async ({ signIn, press, fill, waitForText, capture }) => {
-    await signIn('leader');
-    await press(/switch section$/);
+    await signIn('coordinator');
     await press(/^Add (a|another) section/);
     await press('Create a section');
     await press('Pack');
@@ -95,9 +97,10 @@ export const scenarios: Scenarios = {
 
   'own-map': async ({ signIn, press, waitForText, capture }) => {
     await signIn('youth');
+    await press(/^3rd Riverside Troop/);
     await waitForText('to go before');
     await capture('own-map');
-    await press(/, Done · Today/);
+    await press(/^Tie and use five knots, /);
     await capture('own-record');
   },
 };
