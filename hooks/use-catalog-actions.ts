@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { Command } from '@/domain/commands/command';
 import {
   moveRank,
   moveRequirement,
@@ -14,6 +15,10 @@ import { useSave } from './use-save';
 
 export type CatalogItem = Rank | Requirement;
 
+function setItemArchived(item: CatalogItem, archived: boolean): Command {
+  return ('rankId' in item ? setRequirementArchived : setRankArchived)(item.id, archived);
+}
+
 /** Returns stable functions that move, archive and restore a rank or a requirement. */
 export function useCatalogActions() {
   const save = useSave();
@@ -26,19 +31,18 @@ export function useCatalogActions() {
       void save(move(item.id, direction));
     }
 
-    function saveArchived(item: CatalogItem, archived: boolean): void {
-      const setArchived = 'rankId' in item ? setRequirementArchived : setRankArchived;
-      const subject = 'rankId' in item ? 'Requirement' : item.name;
-      void save(setArchived(item.id, archived), {
-        message: `${subject} ${archived ? 'archived' : 'restored'}`,
-        undo: setArchived(item.id, !archived),
+    function archiveItem(item: CatalogItem): void {
+      void save(setItemArchived(item, true), {
+        message: `${'rankId' in item ? 'Requirement' : item.name} archived`,
+        undo: setItemArchived(item, false),
       });
     }
 
-    return {
-      moveItem,
-      archiveItem: (item: CatalogItem) => saveArchived(item, true),
-      restoreItem: (item: CatalogItem) => saveArchived(item, false),
-    };
+    function restoreItem(item: CatalogItem): void {
+      haptics.playSelection();
+      void save(setItemArchived(item, false));
+    }
+
+    return { moveItem, archiveItem, restoreItem };
   }, [save, haptics]);
 }

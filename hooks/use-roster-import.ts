@@ -66,7 +66,7 @@ export function useRosterImport() {
 
   return {
     state,
-    hasPreviousStep: stack.length > 0,
+    stepIndex: stack.length,
     refusalMessage,
     filePick,
     readText: (text: string) => showReadResult(readRosterText(text)),

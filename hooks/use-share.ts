@@ -1,19 +1,13 @@
 import type { FileGateway } from '@/services/files/file-gateway';
 
-import { useAsyncAction } from './use-async-action';
 import { useServices } from './use-services';
-import { useToast } from './use-toast';
+import { useToastAction } from './use-toast-action';
 
 /** Runs one share at a time, and shows its failure in a toast. */
 export function useShare() {
   const { files } = useServices();
-  const showToast = useToast();
-  const { run, isRunning } = useAsyncAction(async (send: (files: FileGateway) => Promise<void>) => {
-    try {
-      await send(files);
-    } catch {
-      showToast({ message: 'That could not be shared. Try again.', tone: 'error' });
-    }
-  });
+  const { run, isRunning } = useToastAction((send: (files: FileGateway) => Promise<void>) =>
+    send(files),
+  );
   return { share: run, isSharing: isRunning };
 }

@@ -88,6 +88,7 @@ export function CatalogEditSheet({ edit, onChange }: CatalogEditSheetProps) {
         catalog.rankById.get(rankId)?.name,
         `${formatCount(requirements.length, 'requirement')} so far`,
       ]),
+      // Single-line like the rank field: changing `multiline` replaces the native input.
       field: REQUIREMENT_FIELD,
       submitLabel: 'Add',
       onSubmit: async (title) => {
@@ -121,7 +122,7 @@ export function CatalogEditSheet({ edit, onChange }: CatalogEditSheetProps) {
     return {
       title: 'Edit requirement',
       subtitle: catalog.rankById.get(requirement.rankId)?.name,
-      field: REQUIREMENT_FIELD,
+      field: { ...REQUIREMENT_FIELD, isMultiline: true },
       initialText: requirement.title,
       submitLabel: 'Save',
       onSubmit: (title) => saveAndClose(renameRequirement(requirement.id, title)),

@@ -57,7 +57,7 @@ export function CatalogPreview({ title, drafts, isBusy, onConfirm, onBack }: Cat
   }
 
   const message = hasAdditions
-    ? 'You can rename, reorder or archive any of this later.'
+    ? 'You can change any of this later.'
     : 'Your catalog already has all of this.';
   return (
     <Screen>

@@ -1,20 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { FormTextField } from '@/components/ui/form-text-field';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { PixelButton } from '@/components/ui/pixel-button';
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { TextField } from '@/components/ui/text-field';
 import { useConfirmDiscard } from '@/hooks/use-discard-prompt';
-
-const MAX_SINGLE_LINE_LENGTH = 60;
+import { useSingleFieldForm } from '@/hooks/use-single-field-form';
 
 export interface TextEntry {
   title: string;
   subtitle?: string;
-  field: { label: string; schema: z.ZodType<string, string>; maxLength: number };
+  field: {
+    label: string;
+    schema: z.ZodType<string, string>;
+    maxLength: number;
+    isMultiline?: boolean;
+  };
   initialText?: string;
   submitLabel: string;
   /** Resolves true if `text` was saved. The field is then cleared and keeps the keyboard open. */
@@ -27,25 +28,23 @@ export function TextEntrySheet({
   title,
   subtitle,
   field,
-  initialText = '',
+  initialText,
   submitLabel,
   onSubmit,
   onClose,
   children,
 }: TextEntry & { onClose: () => void }) {
   const confirmDiscard = useConfirmDiscard();
-  const { control, handleSubmit, reset, getValues } = useForm({
-    resolver: zodResolver(z.object({ text: field.schema })),
-    defaultValues: { text: initialText },
+  const form = useSingleFieldForm({
+    schema: field.schema,
+    initialText,
+    onSubmit: async (text) => {
+      if (await onSubmit(text)) form.reset();
+    },
   });
-  const submit = useAsyncAction(
-    handleSubmit(async ({ text }) => {
-      if (await onSubmit(text)) reset({ text: '' });
-    }),
-  );
 
   async function requestClose() {
-    if (getValues('text').trim() === initialText || (await confirmDiscard())) onClose();
+    if (!form.isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -53,18 +52,16 @@ export function TextEntrySheet({
       title={title}
       subtitle={subtitle}
       onClose={() => void requestClose()}
-      footer={<PixelButton label={submitLabel} onPress={() => void submit.run()} />}
+      footer={<PixelButton label={submitLabel} onPress={form.submit} />}
     >
-      <FormTextField
-        control={control}
-        name="text"
+      <TextField
+        {...form.fieldProps}
         label={field.label}
         counterLimit={field.maxLength}
         autoFocus
-        multiline={field.maxLength > MAX_SINGLE_LINE_LENGTH}
+        multiline={field.isMultiline}
         returnKeyType="done"
         submitBehavior="submit"
-        onSubmitEditing={() => void submit.run()}
       />
       {children}
     </ModalSheet>

@@ -15,8 +15,7 @@ export interface ChoiceQuestion {
 /** A question that one press answers. */
 export function ChoiceStep({ choices, ...stepProps }: ChoiceQuestion & { onBack: () => void }) {
   return (
-    // The key resets the scroll position between questions.
-    <StepScreen key={stepProps.description} {...stepProps}>
+    <StepScreen {...stepProps}>
       <Column gap="md">
         {choices.map(({ key, ...cardProps }) => (
           <ChoiceCard key={key} {...cardProps} />

@@ -1,13 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-
-import { FormTextField } from '@/components/ui/form-text-field';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { StepScreen } from '@/components/ui/step-screen';
+import { TextField } from '@/components/ui/text-field';
 import { rankNameSchema } from '@/domain/fields';
-
-const formSchema = z.object({ name: rankNameSchema });
+import { useSingleFieldForm } from '@/hooks/use-single-field-form';
 
 interface FirstRankStepProps {
   onAnswer: (rankName: string) => void;
@@ -15,27 +10,24 @@ interface FirstRankStepProps {
 }
 
 export function FirstRankStep({ onAnswer, onBack }: FirstRankStepProps) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: '' },
+  const form = useSingleFieldForm({
+    schema: rankNameSchema,
+    onSubmit: (rankName) => Promise.resolve(onAnswer(rankName)),
   });
-  const submit = () => void handleSubmit(({ name }) => onAnswer(name))();
 
   return (
     <StepScreen
       title="Your first rank"
       description="What do you call the rank that new youth work on?"
       onBack={onBack}
-      footer={<PixelButton label="Continue" onPress={submit} />}
+      footer={<PixelButton label="Continue" onPress={form.submit} />}
     >
-      <FormTextField
-        control={control}
-        name="name"
+      <TextField
+        {...form.fieldProps}
         label="Rank name"
         autoCapitalize="words"
         autoFocus
         returnKeyType="next"
-        onSubmitEditing={submit}
       />
     </StepScreen>
   );

@@ -85,7 +85,7 @@ export function PreviewStep({
   return (
     <Screen>
       <ScreenHeader
-        title="Check the list"
+        title="Preview"
         onBack={onBack}
         actions={
           <TextButton
@@ -106,7 +106,8 @@ export function PreviewStep({
             {newRanks.length > 0 && (
               <Banner
                 icon="flag"
-                message={`Also adds to your catalog: ${formatCatalogCounts(newRanks)}`}
+                title="Also added to your catalog"
+                message={formatCatalogCounts(newRanks)}
               />
             )}
           </Column>

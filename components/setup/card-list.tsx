@@ -25,6 +25,7 @@ interface CardListProps extends Pick<
 }
 
 const INITIAL_ROW_COUNT = 40;
+const RENDERED_SCREEN_COUNT = 7;
 
 /** A virtualized list that draws each non-empty section as one card. */
 export function CardList({ sections, ...listProps }: CardListProps) {
@@ -33,6 +34,7 @@ export function CardList({ sections, ...listProps }: CardListProps) {
       {...listProps}
       sections={sections.filter(({ data }) => data.length > 0)}
       initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       renderSectionHeader={({ section }) =>

@@ -1,16 +1,20 @@
+import { Banner } from '@/components/ui/banner';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
 const VISIBLE_LINE_COUNT = 8;
 
-/** A field for many pasted lines. It scrolls, so that its error stays in view. */
-export function PasteField(props: TextFieldProps) {
+/** A field for many pasted lines. Its error is above it, where a small screen still shows it. */
+export function PasteField({ error, ...fieldProps }: TextFieldProps) {
   return (
-    <TextField
-      {...props}
-      multiline
-      numberOfLines={VISIBLE_LINE_COUNT}
-      autoCorrect={false}
-      spellCheck={false}
-    />
+    <>
+      {!!error && <Banner tone="error" message={error} />}
+      <TextField
+        {...fieldProps}
+        multiline
+        numberOfLines={VISIBLE_LINE_COUNT}
+        autoCorrect={false}
+        spellCheck={false}
+      />
+    </>
   );
 }

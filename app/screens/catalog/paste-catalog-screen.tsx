@@ -4,6 +4,7 @@ import type { SectionScreenProps } from '@/app/navigation/routes';
 import { CatalogPreview } from '@/components/catalog/catalog-preview';
 import { CatalogProblems } from '@/components/catalog/catalog-problems';
 import { PasteField } from '@/components/setup/paste-field';
+import { StepTransition } from '@/components/setup/step-transition';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { StepScreen } from '@/components/ui/step-screen';
 import { parseCatalogText, type CatalogParseResult } from '@/domain/catalog-text/parse-catalog';
@@ -28,13 +29,15 @@ export function PasteCatalogScreen({ navigation }: SectionScreenProps<'PasteCata
 
   if (isPreviewing) {
     return (
-      <CatalogPreview
-        title="Preview"
-        drafts={result.ranks}
-        isBusy={isImporting}
-        onConfirm={() => void importDrafts(result.ranks)}
-        onBack={() => navigation.goBack()}
-      />
+      <StepTransition>
+        <CatalogPreview
+          title="Preview"
+          drafts={result.ranks}
+          isBusy={isImporting}
+          onConfirm={() => void importDrafts(result.ranks)}
+          onBack={() => navigation.goBack()}
+        />
+      </StepTransition>
     );
   }
 
