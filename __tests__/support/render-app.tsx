@@ -8,6 +8,11 @@ import { createSignedInDevice } from './test-troop';
 
 export const user = userEvent.setup();
 
+// Server snapshots reach the app at any moment, so no `act` scope can contain every update.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export function renderApp(device: TestDevice) {
   return render(<App services={device.services} datePicker={TestDatePicker} />);
 }
