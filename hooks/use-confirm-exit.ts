@@ -1,46 +1,57 @@
 import type { ConfirmOptions } from '@/contexts/dialog-context';
 import { formatCount } from '@/domain/text';
 import { countUnsentDocuments } from '@/domain/unsent-counts';
+import type { OutboxEntry } from '@/domain/writes';
 
 import { useConfirm } from './use-confirm';
 import { useSession } from './use-session';
 
+interface UnsentWork {
+  entries: OutboxEntry[];
+  unreadableCount: number;
+}
+
+function addDiscardWarning(options: ConfirmOptions, changeCount: number): ConfirmOptions {
+  return {
+    title: `${options.confirmLabel} and discard ${formatCount(changeCount, 'change')}?`,
+    message: `What could not be sent is only on this phone, and will be lost. ${options.message}`,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep my changes',
+    isDestructive: true,
+  };
+}
+
 /**
- * Returns a function that confirms signing out, or leaving the section `sectionId`. It first offers
- * to sync pending changes. If any stays unsent, a question with their count replaces `options`.
+ * Returns a function that confirms ending the sign-in, or leaving the section `sectionId`. It first
+ * offers to sync. It resolves with the work that the user agreed to discard, or null if they cancel.
  */
 export function useConfirmExit(sectionId?: string) {
   const { store, sync } = useSession();
   const confirm = useConfirm();
 
-  function countChanges() {
-    const { pendingCount, failedCount } = countUnsentDocuments(
-      store.listOutboxEntries().filter(({ write }) => !sectionId || write.sectionId === sectionId),
-    );
-    const unreadableCount = sectionId ? 0 : store.getUnreadableSaveCount();
-    return { pendingCount, unsentCount: pendingCount + failedCount + unreadableCount };
+  const listEntries = () =>
+    store.listOutboxEntries().filter(({ write }) => !sectionId || write.sectionId === sectionId);
+
+  async function offerSync(): Promise<boolean> {
+    const { pendingCount } = countUnsentDocuments(listEntries());
+    if (pendingCount === 0) return true;
+    const isAccepted = await confirm({
+      title: `${formatCount(pendingCount, 'change')} not sent yet`,
+      message: 'Sync first, so that nothing you recorded on this phone is lost.',
+      confirmLabel: 'Sync now',
+    });
+    if (isAccepted) await sync.syncNow();
+    return isAccepted;
   }
 
-  return async (options: ConfirmOptions): Promise<boolean> => {
-    const { pendingCount } = countChanges();
-    if (pendingCount > 0) {
-      const shouldSync = await confirm({
-        title: `${formatCount(pendingCount, 'change')} not sent yet`,
-        message: 'Sync first, so that nothing you recorded on this phone is lost.',
-        confirmLabel: 'Sync now',
-      });
-      if (!shouldSync) return false;
-      await sync.syncNow();
-    }
+  return async (options: ConfirmOptions): Promise<UnsentWork | null> => {
+    if (!(await offerSync())) return null;
 
-    const { unsentCount } = countChanges();
-    if (unsentCount === 0) return confirm(options);
-    return confirm({
-      title: `${options.confirmLabel} and discard ${formatCount(unsentCount, 'change')}?`,
-      message: 'What could not be sent exists only on this phone, and will be lost for good.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep my changes',
-      isDestructive: true,
-    });
+    const entries = listEntries();
+    const unreadableCount = sectionId ? 0 : store.getUnreadableSaveCount();
+    const { pendingCount, failedCount } = countUnsentDocuments(entries);
+    const changeCount = pendingCount + failedCount + unreadableCount;
+    const question = changeCount === 0 ? options : addDiscardWarning(options, changeCount);
+    return (await confirm(question)) ? { entries, unreadableCount } : null;
   };
 }

@@ -2,8 +2,8 @@ import type { SectionView } from '@/domain/section-view';
 import { formatCount } from '@/domain/text';
 
 import { useAsyncAction } from './use-async-action';
-import { useConfirmExit } from './use-confirm-exit';
 import { useConfirm } from './use-confirm';
+import { useConfirmExit } from './use-confirm-exit';
 import { useServices } from './use-services';
 
 /** `run` takes the sections that are deleted with the account, and confirms each one by name. */
@@ -25,12 +25,12 @@ export function useDeleteAccount() {
     for (const view of deletedSections) {
       if (!(await confirmSectionDeletion(view))) return;
     }
-    const isConfirmed = await confirmExit({
+    const discarded = await confirmExit({
       title: 'Delete your account?',
-      message: 'This cannot be undone.',
+      message: 'Deleting your account cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await account.deleteAccount(deletedSections.map(({ section }) => section.id));
+    if (discarded) await account.deleteAccount(deletedSections.map(({ section }) => section.id));
   });
 }

@@ -19,22 +19,18 @@ export function useLeaveSection({ sectionId, sectionName, onLeft }: LeaveSection
   const showToast = useToast();
 
   return useToastAction(async () => {
-    const { store } = session;
-    const isConfirmed = await confirmExit({
+    const discarded = await confirmExit({
       title: `Leave ${sectionName}?`,
       message: 'Its records stay with the section. You need a new code to come back.',
       confirmLabel: 'Leave',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    const discardedEntries = store
-      .listOutboxEntries()
-      .filter(({ write }) => write.sectionId === sectionId);
+    if (!discarded) return;
 
     await backend.call('leaveSection', { sectionId });
     // The purge that follows a removal marks the unsent entries failed, so they can be discarded.
     await waitForMembership(session, sectionId, 'removed');
-    await store.discardEntries(discardedEntries);
+    await session.store.discardEntries(discarded.entries);
     onLeft();
     showToast({ message: `You left ${sectionName}` });
   });

@@ -33,7 +33,7 @@ export function SectionSummaryCard() {
                 formatCount(activeYouth.length, 'youth', 'youth'),
               ])}
             </AppText>
-            <AppText variant="label">Your role: {ROLE_LABELS[role]}</AppText>
+            <AppText variant="label">{ROLE_LABELS[role]}</AppText>
           </Column>
           {role === 'coordinator' && (
             <IconButton icon="edit" label="Rename section" onPress={() => setIsRenaming(true)} />

@@ -3,16 +3,14 @@ import { ListCard } from '@/components/ui/list-card';
 import { ListRow } from '@/components/ui/list-row';
 import type { SectionView } from '@/domain/section-view';
 import { formatCount } from '@/domain/text';
-import { useUser } from '@/hooks/use-session';
 
 /** What deleting the account removes, and what it keeps. */
 export function DeletionSummary({ deletedSections }: { deletedSections: readonly SectionView[] }) {
-  const { email } = useUser();
   return (
     <>
       <LabeledGroup label="Deleted for good">
         <ListCard>
-          <ListRow icon="person" title="Your name and email" subtitle={email} />
+          <ListRow icon="person" title="Your name and email" />
           <ListRow icon="groups" title="Your place in every section" />
           <ListRow icon="star" title="Your favorites and reminders" />
           {deletedSections.map(({ section, allYouth }) => (

@@ -29,7 +29,7 @@ export function HandOverCard({ view, onOpenNotSent }: HandOverCardProps) {
         <Column gap="xxs" isFlexible>
           <AppText variant="name">{section.name}</AppText>
           <AppText variant="caption" color="textMuted">
-            Its leaders need a coordinator when you go.
+            It needs a new coordinator.
           </AppText>
         </Column>
       </Row>

@@ -28,7 +28,9 @@ export function ProfileCard() {
           <Avatar id={id} name={displayName} size="lg" />
           <Column gap="xxs" isFlexible>
             <AppText variant="heading">{displayName}</AppText>
-            <AppText variant="caption">{email}</AppText>
+            <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+              {email}
+            </AppText>
           </Column>
           <Icon name="edit" />
         </Row>

@@ -1,6 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
+import { Row } from '@/components/ui/row';
 import { TextButton } from '@/components/ui/text-button';
+import { SIZE } from '@/constants/layout';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
@@ -29,12 +33,23 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
     showToast({ message: 'New code sent. Use the latest email.' });
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Row justify="center" style={styles.countdown}>
+        <AppText color="textMuted" isCentered>
+          Send a new code in {remainingSeconds} s
+        </AppText>
+      </Row>
+    );
+  }
   return (
     <TextButton
       icon="refresh"
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      isDisabled={remainingSeconds > 0 || resend.isRunning}
+      label="Send a new code"
+      isDisabled={resend.isRunning}
       onPress={resend.run}
     />
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: SIZE.touchTarget } });

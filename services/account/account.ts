@@ -87,9 +87,11 @@ export class Account {
 
   /** `deletedSectionIds` lists the sections whose deletion the user confirmed. */
   async deleteAccount(deletedSectionIds: string[]): Promise<void> {
-    const { session } = this.getSignedInState();
+    const { session, user } = this.getSignedInState();
     await this.dependencies.backend.call('deleteAccount', { deletedSectionIds });
     await this.endSession(session, { hasExpired: false });
+    // Firebase can end the sign-in before the reply arrives, which keeps the outbox.
+    await removeByPrefix(this.dependencies.storage, getOutboxPrefix(user.id));
   }
 
   private setState(state: AccountState): void {

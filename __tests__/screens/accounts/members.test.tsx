@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -54,7 +54,7 @@ test("a youth's code screen says when they have joined", async () => {
   await pressButton('Invite Amara Diallo');
   const code = (await screen.findByLabelText(/^Code /)).props.children;
 
-  await act(() => youthDevice.services.backend.call('redeemInviteCode', { code }));
+  await youthDevice.services.backend.call('redeemInviteCode', { code });
 
   expect(await screen.findByText('Amara has joined')).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ test('an open code shows its time left and can be revoked', async () => {
   await pressButton('Revoke code');
 
   await screen.findByText('Code revoked');
-  expect(await act(() => admin.readDocument(`inviteCodes/${code}`))).toMatchObject({
+  expect(await admin.readDocument(`inviteCodes/${code}`)).toMatchObject({
     revoked: true,
   });
 });
@@ -115,9 +115,7 @@ test('a section is not handed over while a roster change is unsent', async () =>
   commit.mockRejectedValue(new Error('Injected commit error'));
   jest.spyOn(device.session.sync, 'syncNow').mockResolvedValue('unfinished');
   const draft = { firstName: 'Theo', lastName: 'Brandt', birthDate: '2014-06-04', patrolName: '' };
-  await act(() =>
-    device.save(troop.sectionId, addYouth([{ ...draft, rankId: troop.newcomer.id }])),
-  );
+  await device.save(troop.sectionId, addYouth([{ ...draft, rankId: troop.newcomer.id }]));
 
   await pressButton('Options for Sam Okafor');
   await pressButton(/^Make coordinator/);

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -81,7 +81,7 @@ describe('joining', () => {
 
     await joinWithCode(code);
     await screen.findByText('Tie a bowline');
-    await act(() => device.waitUntilSynced());
+    await device.waitUntilSynced();
 
     const writtenText = setItem.mock.calls.flat().join('\n');
     expect(writtenText).toContain('Diallo');
@@ -142,7 +142,7 @@ describe('creating', () => {
 
   test('with no signal the form says so and keeps the name', async () => {
     const device = await renderOnboarding();
-    act(() => device.goOffline());
+    device.goOffline();
 
     await createPack();
 
@@ -213,8 +213,8 @@ describe('leaving', () => {
   test('unsent records are kept when the request to leave fails', async () => {
     const { sectionId, leader, target } = await createTestTroop(admin);
     const device = await renderSection(leader, sectionId);
-    act(() => device.goOffline());
-    await act(() => device.save(sectionId, recordProgress(target, { state: 'done' })));
+    device.goOffline();
+    await device.save(sectionId, recordProgress(target, { state: 'done' }));
 
     await pressTab('Section');
     await pressButton('Leave 1st Lakeside Troop');
@@ -244,7 +244,7 @@ describe('removal', () => {
     renderApp(leaderDevice);
     await screen.findByText('1st Lakeside Troop');
 
-    act(() => leaderDevice.goOnline());
+    leaderDevice.goOnline();
 
     await waitFor(() => expect(screen.queryByText('1st Lakeside Troop')).toBeNull());
     expect(screen.getByText('Willow Creek Pack')).toBeOnTheScreen();

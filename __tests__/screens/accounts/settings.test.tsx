@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressTab, renderSection } from '@/__tests__/support/render-app';
 import { createTestTroop, setUpEmulatorTests } from '@/__tests__/support/test-troop';
@@ -22,12 +22,11 @@ async function renderSettings(member, sectionId) {
 async function renderSettingsWithUnsentRecord() {
   const { leader, sectionId, target } = await createTestTroop(admin);
   const device = await renderSettings(leader, sectionId);
-  act(() => device.goOffline());
-  await act(() => device.save(sectionId, recordProgress(target, { state: 'done' })));
+  device.goOffline();
+  await device.save(sectionId, recordProgress(target, { state: 'done' }));
   return { device, sectionId };
 }
 
-/** The dialog is rendered after the screen, which has a button of the same name. */
 async function confirmDialog(title, buttonName) {
   await screen.findByRole('heading', { name: title });
   await pressButton(buttonName);
@@ -72,7 +71,7 @@ describe('signing out', () => {
 
     await screen.findByText('Sign out?');
     const records = admin.firestore.collection(`sections/${sectionId}/progressRecords`);
-    expect((await act(() => records.get())).size).toBe(1);
+    expect((await records.get()).size).toBe(1);
   });
 
   test('an unsent record is kept when the user declines to discard it', async () => {

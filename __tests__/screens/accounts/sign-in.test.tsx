@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { fillField, pressButton, renderApp } from '@/__tests__/support/render-app';
@@ -18,7 +18,7 @@ import { formatInviteCode } from '@/domain/invitation';
 const admin = setUpEmulatorTests();
 
 const createEmail = () => `${randomUUID()}@trailmark.test`;
-const readEmailedCode = (email) => act(() => fetchSignInCode(TEST_ENVIRONMENT, email));
+const readEmailedCode = (email) => fetchSignInCode(TEST_ENVIRONMENT, email);
 
 async function renderFreshInstall() {
   const device = await TestDevice.create();
@@ -92,7 +92,7 @@ test('a sign-in that Firebase ended is explained', async () => {
   const device = await createSignedInDevice(await admin.createUser());
   renderApp(device);
 
-  await act(() => device.services.backend.signOut());
+  await device.services.backend.signOut();
 
   expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
 });

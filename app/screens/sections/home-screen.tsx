@@ -1,6 +1,7 @@
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { MembershipsPlaceholder } from '@/components/sections/memberships-placeholder';
 import { NotSentBanner } from '@/components/sections/not-sent-banner';
+import { OnboardingFacts } from '@/components/sections/onboarding-facts';
 import { SectionChoices } from '@/components/sections/section-choices';
 import { SectionPicker } from '@/components/sections/section-picker';
 import { IconButton } from '@/components/ui/icon-button';
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation }: RootScreenProps<'Home'>) {
           onCreate={() => navigation.navigate('CreateSection')}
           onJoin={() => navigation.navigate('JoinSection')}
         />
+        <OnboardingFacts />
       </StepScreen>
     );
   }

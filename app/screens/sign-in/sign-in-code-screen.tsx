@@ -25,14 +25,14 @@ export function SignInCodeScreen({ navigation, route }: SignInScreenProps<'SignI
   return (
     <StepScreen
       title="Check your email"
-      description={`We sent a code to ${email}. It works for 10 minutes.`}
+      description={`We sent a code to ${email}`}
       onBack={() => navigation.goBack()}
       footer={<PixelButton label="Continue" isBusy={form.isSubmitting} onPress={form.submit} />}
     >
       <TextField
         {...form.fieldProps}
         label="6-digit code"
-        hint="Not there? Look in your spam folder."
+        hint="It works for 10 minutes. Not there? Check spam."
         isCode
         autoFocus
         inputMode="numeric"

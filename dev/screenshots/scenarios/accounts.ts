@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { Scenarios } from '@/dev/screenshots/scenario';
 import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
 import { fetchSignInCode } from '@/dev/servers/inbox-client';
@@ -45,7 +47,16 @@ export const scenarios: Scenarios = {
     await capture('create-section-name');
   },
 
-  members: async ({ signIn, press, waitForText, scroll, setOffline, capture, sample }) => {
+  members: async ({
+    signIn,
+    press,
+    waitForText,
+    scroll,
+    setOffline,
+    capture,
+    sample,
+    firestore,
+  }) => {
     await signIn('coordinator');
     await waitForText(sample.crew.name);
     await capture('section-picker');
@@ -67,19 +78,34 @@ export const scenarios: Scenarios = {
     await waitForText('It admits one person');
     await capture('invite-code');
 
-    await press('Back');
+    await firestore
+      .doc(`inviteCodes/${sample.inviteCodes.leader}`)
+      .update({ redeemedByUserId: sample.accounts.leader.id });
+    await waitForText('has joined');
+    await capture('invite-code-used');
+
+    await press('Done');
+    await firestore
+      .doc(`sections/${sample.troop.id}/youth/${sample.troop.youthIdByFirstName.Amara}`)
+      .update({ archived: true, syncedAt: FieldValue.serverTimestamp() });
+    await waitForText('Still has access');
     await setOffline(true);
     await waitForText('Offline.');
-    await scroll(500);
+    await capture('members-offline');
+
+    await scroll(700);
     await capture('members-youth');
   },
 
-  settings: async ({ signIn, press, waitForText, setOffline, capture, sample }) => {
+  settings: async ({ signIn, press, waitForText, scroll, setOffline, capture, sample }) => {
     await signIn('coordinator');
     await waitForText(sample.crew.name);
     await press('Settings');
-    await waitForText('Sync now');
+    await waitForText('Last sync');
     await capture('settings');
+
+    await scroll(1000);
+    await capture('settings-account');
 
     await press('Delete account');
     await waitForText('Hand over first');
@@ -96,7 +122,7 @@ export const scenarios: Scenarios = {
     await signIn('leader');
     await press(sample.troop.name);
     await press('Section');
-    await waitForText('Your role');
+    await waitForText('Ranks and requirements');
     await capture('section-tab-leader');
 
     await scroll(1000);
