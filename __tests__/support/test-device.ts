@@ -69,6 +69,12 @@ export class TestDevice {
   }
 
   async startApp() {
+    this.launchApp();
+    await this.services.account.restore();
+  }
+
+  /** Runs what the entry point runs. The account is not restored yet. */
+  launchApp() {
     this.app = initializeApp({ projectId: TEST_ENVIRONMENT.projectId, apiKey: 'test' }, this.name);
     this.services = createAppServices({
       backend: createFirebaseBackend({
@@ -88,7 +94,6 @@ export class TestDevice {
       onForeground: (listener) => this.foregroundEvents.subscribe(listener),
       ...this.overrides,
     });
-    await this.services.account.restore();
   }
 
   /** Ends the app's process. Only storage remains. */
