@@ -27,7 +27,7 @@ export const SIZE = {
   /** Height above the bottom safe area that the tab bar or a footer with a hint occupies. */
   toastClearance: 108,
   maxDialogWidth: 400,
-  gridColumn: 84,
+  gridColumn: 78,
   gridNameColumn: 124,
   qrCode: 200,
 } as const;

@@ -59,7 +59,7 @@ export function GroupSaveFooter({ groupSave, saveLabel, noteHint }: GroupSaveFoo
         />
         <Chip
           icon="notes"
-          label={change.note ? 'Edit note' : 'Add a note'}
+          label={change.note ? 'Edit note' : 'Add note'}
           isSelected={change.note !== ''}
           onPress={() => setOpenEditor('note')}
         />

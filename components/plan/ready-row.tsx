@@ -21,13 +21,13 @@ export const ReadyRow = memo(function ReadyRow({
   onOpen,
   onPromote,
 }: ReadyRowProps) {
-  const { youth, nextRank } = progress;
+  const { youth, currentRank } = progress;
   const name = getFullName(youth);
   return (
     <CardSegment position={position}>
       <ListRow
         title={name}
-        subtitle={joinDetails([youth.patrolName, nextRank && `Next: ${nextRank.name}`])}
+        subtitle={joinDetails([youth.patrolName, currentRank?.name])}
         leading={<Avatar id={youth.id} name={name} />}
         onPress={() => onOpen(youth.id)}
         trailingControl={

@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/collections';
 import { toIsoDate } from '@/domain/dates';
-import type { HistoryEntry, IsoDate, ProgressRevision, RankChange } from '@/domain/documents';
-import { getRecordedAt, isFailed, listVisibleEntries } from '@/domain/history';
+import type { HistoryEntry, IsoDate } from '@/domain/documents';
+import { getRecordedAt } from '@/domain/history';
 import type { SectionView } from '@/domain/section-view';
 import type { YouthProgress } from '@/domain/youth-progress';
 
@@ -13,6 +13,12 @@ import {
   type RecordItem,
 } from './feed-item';
 import { NewestKeys } from './newest-keys';
+import {
+  getHistorySummary,
+  getRevisionKey,
+  listFeedRankChanges,
+  type HistorySummary,
+} from './youth-entries';
 
 export const FEED_PAGE_SIZE = 30;
 
@@ -32,29 +38,26 @@ export interface FeedDay {
   items: FeedItem[];
 }
 
-function getRevisionKey(revision: ProgressRevision): string {
-  return revision.recordGroupId ?? revision.id;
-}
-
-/** Returns the changes that moved the youth and those that failed. Duplicates are omitted. */
-function listFeedRankChanges({ appliedRankChanges, history }: YouthProgress): RankChange[] {
-  return [...appliedRankChanges, ...listVisibleEntries(history.rankChanges).filter(isFailed)];
-}
-
-function selectNewestKeys(youth: readonly YouthProgress[], filter: FeedFilter, limit: number) {
+function selectNewestEntries(
+  summaries: readonly HistorySummary[],
+  filter: FeedFilter,
+  limit: number,
+) {
   const newestKeys = new NewestKeys(limit);
   const addEntry = (key: string, entry: HistoryEntry) => {
     if (filter.authorId === undefined || entry.authorId === filter.authorId) {
       newestKeys.add(key, getRecordedAt(entry));
     }
   };
-  for (const progress of youth) {
+  const latestFirst = [...summaries].sort((left, right) => right.latestTime - left.latestTime);
+  for (const { progress, latestTime } of latestFirst) {
+    if (latestTime < newestKeys.minTime) break;
     progress.recordByRequirementId.forEach(({ history }) => {
       for (const { revision } of history) addEntry(getRevisionKey(revision), revision);
     });
     for (const change of listFeedRankChanges(progress)) addEntry(change.id, change);
   }
-  return newestKeys.listKeys();
+  return newestKeys.listEntries();
 }
 
 function buildItems(view: SectionView, youth: readonly YouthProgress[], keys: readonly string[]) {
@@ -82,22 +85,30 @@ function buildItems(view: SectionView, youth: readonly YouthProgress[], keys: re
 }
 
 /**
- * Returns the `itemCount` newest items. One scan of the history selects their keys and a second
- * collects their entries, so only the page is sorted and a record group is always whole.
+ * Returns the `itemCount` newest items. One scan selects their keys and a second collects their
+ * entries, so only the page is sorted and a record group is always whole. Both scans skip the
+ * youth who have nothing on the page.
  */
 export function buildFeed(
   view: SectionView,
   filter: FeedFilter = {},
   itemCount = FEED_PAGE_SIZE,
 ): Feed {
-  const youth = view.allYouth.filter(
-    (progress) => filter.youthId === undefined || progress.youth.id === filter.youthId,
-  );
-  const keys = selectNewestKeys(youth, filter, itemCount + 1);
-  return {
-    items: buildItems(view, youth, keys.slice(0, itemCount)),
-    hasMore: keys.length > itemCount,
-  };
+  const summaries = view.allYouth
+    .filter(({ youth }) => filter.youthId === undefined || youth.id === filter.youthId)
+    .map(getHistorySummary);
+  const entries = selectNewestEntries(summaries, filter, itemCount + 1);
+  const keys = entries.slice(0, itemCount).map(([key]) => key);
+  const [, oldestTime = Infinity] = entries.at(-1) ?? [];
+
+  const youth = summaries
+    .filter(
+      ({ latestTime, recordGroupIds }) =>
+        latestTime >= oldestTime ||
+        (recordGroupIds.size > 0 && keys.some((key) => recordGroupIds.has(key))),
+    )
+    .map(({ progress }) => progress);
+  return { items: buildItems(view, youth, keys), hasMore: entries.length > itemCount };
 }
 
 export function groupFeedByDay(items: readonly FeedItem[]): FeedDay[] {

@@ -3,9 +3,9 @@ import { compareCodeUnits } from '@/domain/text';
 
 /** Selects the `limit` newest of any number of keys, and holds at most twice that many. */
 export class NewestKeys {
-  private timeByKey = new Map<string, EpochMs>();
   /** No key older than this can be among the newest. */
-  private minTime = -Infinity;
+  minTime = -Infinity;
+  private timeByKey = new Map<string, EpochMs>();
 
   constructor(private readonly limit: number) {}
 
@@ -20,12 +20,8 @@ export class NewestKeys {
     this.minTime = newestEntries.at(-1)?.[1] ?? this.minTime;
   }
 
-  /** Returns the keys, newest first. Equal times are ordered by key. */
-  listKeys(): string[] {
-    return this.listEntries().map(([key]) => key);
-  }
-
-  private listEntries(): [string, EpochMs][] {
+  /** Returns the keys and their times, newest first. Equal times are ordered by key. */
+  listEntries(): [key: string, time: EpochMs][] {
     return [...this.timeByKey]
       .sort((left, right) => right[1] - left[1] || compareCodeUnits(left[0], right[0]))
       .slice(0, this.limit);

@@ -1,7 +1,7 @@
 import { listActiveRequirements } from '@/domain/catalog';
 import type { Rank, Requirement } from '@/domain/documents';
 import type { SectionView } from '@/domain/section-view';
-import { isRequirementDone, type YouthProgress } from '@/domain/youth-progress';
+import type { YouthProgress } from '@/domain/youth-progress';
 
 /** The counts of one requirement, over the active youth whose current rank holds it. */
 export interface RequirementNeed {
@@ -23,14 +23,24 @@ export function listPlanRanks(view: SectionView): Rank[] {
   );
 }
 
+/** Reads each record once, so the cost does not grow with youth times requirements. */
+function countDoneByRequirementId(youth: readonly YouthProgress[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const progress of youth) {
+    progress.recordByRequirementId.forEach(({ state }, requirementId) => {
+      if (state === 'done') counts.set(requirementId, (counts.get(requirementId) ?? 0) + 1);
+    });
+  }
+  return counts;
+}
+
 /** Returns one entry per active requirement of `rank`, in catalog order. */
 export function listRankNeeds(view: SectionView, rank: Rank): RequirementNeed[] {
   const youth = listYouthInRank(view, rank.id);
   const youthCount = youth.length;
+  const doneCounts = countDoneByRequirementId(youth);
   return listActiveRequirements(view.catalog, rank.id).map((requirement) => {
-    const doneCount = youth.filter((progress) =>
-      isRequirementDone(progress, requirement.id),
-    ).length;
+    const doneCount = doneCounts.get(requirement.id) ?? 0;
     return { requirement, rank, youthCount, doneCount, needCount: youthCount - doneCount };
   });
 }

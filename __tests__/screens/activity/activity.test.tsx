@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -55,7 +55,7 @@ test('acceptance 6: an offline record turns synced and reaches a second deviceâ€
   const { leader, coordinator, sectionId } = await createTestTroop(admin);
   const secondDevice = await createSignedInDevice(coordinator);
   const firstDevice = await renderSection(leader, sectionId);
-  act(() => firstDevice.goOffline());
+  firstDevice.goOffline();
   await pressButton(/^Amara Diallo/);
   await user.press(await screen.findByRole('checkbox', { name: 'Tie a bowline' }));
   await screen.findByText('Pending');
@@ -76,7 +76,8 @@ test('acceptance 7: the later of two offline notes is on the map and the earlier
   const { leader, coordinator, sectionId } = await createTestTroop(admin);
   const secondDevice = await createSignedInDevice(coordinator);
   const firstDevice = await renderSection(leader, sectionId);
-  act(() => [firstDevice, secondDevice].forEach((device) => device.goOffline()));
+  firstDevice.goOffline();
+  secondDevice.goOffline();
   await saveNote('Needs a looser loop');
   showDevice(secondDevice, sectionId);
   await saveNote('Tied it blindfolded');

@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  confirmPicker,
   fillField,
   pressButton,
   pressTab,
@@ -105,8 +104,8 @@ test('a patrol and a youth of another rank get one state, date and note', async 
   await pressButton('Mark as: Done');
   await pressButton('In progress');
   await pressButton('Date: Today');
-  await confirmPicker(date);
-  await pressButton('Add a note');
+  fireEvent.changeText(await screen.findByLabelText('Picker value'), date);
+  await pressButton('Add note');
   await screen.findByText('Each selected youth can read this note.');
   await fillField('Note', 'Practised in pairs');
   await pressButton('Continue');

@@ -79,6 +79,23 @@ test('a group is whole on a page that ends between the times of its revisions', 
   expect(listSentences({}, 1)).toEqual(['2 youth finished Knots']);
 });
 
+test('a group includes a youth whose own entries are all older than the page', () => {
+  const [first, second] = section.prepare(recordKnotsForBoth());
+  section.save(record(theoId, 'Tent'));
+  section.save(record(theoId, 'Fire'));
+  section.receive([first, setFields(second, { updatedAt: section.now + 1 })]);
+
+  expect(listSentences({}, 1)).toEqual(['2 youth finished Knots']);
+});
+
+test("a failed record that is a youth's only entry is on the first page", () => {
+  ['Knots', 'Tent', 'Fire', 'Compass'].forEach((title) => section.save(record(theoId, title)));
+  const [write] = section.prepare(record(amaraId, 'Knots'));
+  section.receive([setFields(write, { outboxState: 'failed' })]);
+
+  expect(listSentences({}, 1)).toEqual(['Amara Diallo finished Knots']);
+});
+
 test('hasMore is set only while an item is beyond the page', () => {
   section.save(recordKnotsForBoth());
   section.save(record(amaraId, 'Tent'));
@@ -99,7 +116,9 @@ test('NewestKeys selects the same keys as a full sort', () => {
         .toSorted((left, right) => right[1] - left[1] || (left[0] < right[0] ? -1 : 1))
         .map(([key]) => key);
 
-      expect(newestKeys.listKeys()).toEqual([...new Set(sortedKeys)].slice(0, limit));
+      expect(newestKeys.listEntries().map(([key]) => key)).toEqual(
+        [...new Set(sortedKeys)].slice(0, limit),
+      );
     }),
     { seed: 1 },
   );

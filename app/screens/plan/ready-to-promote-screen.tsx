@@ -25,10 +25,10 @@ export function ReadyToPromoteScreen({ navigation }: SectionScreenProps<'ReadyTo
     <Screen>
       <ScreenHeader title="Ready to promote" onBack={() => navigation.goBack()} />
       <SegmentedList
-        sections={view.catalog.allRanks.map((rank) => ({
+        sections={view.catalog.activeRanks.map((rank) => ({
           key: rank.id,
-          title: `Finished ${rank.name}`,
-          data: readyYouth.filter(({ currentRankId }) => currentRankId === rank.id),
+          title: `Ready for ${rank.name}`,
+          data: readyYouth.filter(({ nextRank }) => nextRank?.id === rank.id),
         }))}
         getKey={({ youth }) => youth.id}
         renderRow={(progress, position) => (

@@ -1,7 +1,7 @@
 import type { Scenarios } from '@/dev/screenshots/scenario';
 
 export const scenarios: Scenarios = {
-  plan: async ({ signIn, press, fill, waitForText, capture, sample }) => {
+  plan: async ({ signIn, press, fill, waitForText, scroll, capture, page, sample }) => {
     await signIn('leader');
     await press(sample.troop.name);
     await press('Plan');
@@ -9,7 +9,7 @@ export const scenarios: Scenarios = {
     await capture('plan');
 
     await press(/^Ready to promote:/);
-    await waitForText(/^Finished /);
+    await waitForText(/^Ready for /);
     await capture('ready-to-promote');
     await press('Back');
 
@@ -21,10 +21,14 @@ export const scenarios: Scenarios = {
     await press('Grid');
     await waitForText(/^\d+ youth$/);
     await capture('grid');
+    await press('Include youth of other ranks');
+    await scroll(200);
+    await page.mouse.wheel(300, 0);
+    await capture('grid-scrolled');
     await press(/ need it$/);
     await waitForText('All who need it');
     await capture('group-record');
-    await press('Add a note');
+    await press('Add note');
     await fill('Note', 'Practised in pairs at the hall.');
     await capture('group-record-note');
   },
