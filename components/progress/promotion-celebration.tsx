@@ -1,7 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { ConfettiBurst } from '@/components/art/confetti-burst';
-import { RankEmblem } from '@/components/art/rank-emblem';
+import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/column';
@@ -9,7 +9,6 @@ import { PixelText } from '@/components/ui/pixel-text';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { getFullName } from '@/domain/text';
 import type { Promotion } from '@/hooks/use-promotion';
-import { useSection } from '@/hooks/use-section';
 import { useSlideIn } from '@/hooks/use-slide-in';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -21,14 +20,13 @@ export function PromotionCelebration({ promotion }: { promotion: Promotion | nul
 function Celebration({ youth, rank }: Promotion) {
   const styles = useStyles();
   const offset = useSlideIn(SPACING.xxl);
-  const rankIndex = useSection().catalog.activeRanks.findIndex(({ id }) => id === rank.id);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]}>
       <Animated.View style={[styles.container, { transform: [{ translateY: offset }] }]}>
         <Card tone="violet" style={styles.card}>
           <PixelText>Rank up!</PixelText>
-          <RankEmblem index={rankIndex} size="lg" />
+          <CatalogRankEmblem rankId={rank.id} size="lg" />
           <Column gap="xxs">
             <AppText variant="title" isCentered>
               {rank.name}

@@ -1,4 +1,4 @@
-import { RankEmblem } from '@/components/art/rank-emblem';
+import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/column';
 import { GroupLabel } from '@/components/ui/group-label';
@@ -32,7 +32,7 @@ export function RankHistory({ progress, stages, today, onUndo }: RankHistoryProp
   function renderChange(change: RankChange) {
     const rankName = getRankName(view.catalog, change.toRankId);
     const verb = change.changeType === 'promotion' ? 'Moved up to' : 'Rank changed to';
-    const stageIndex = stages.findIndex(({ id }) => id === change.toRankId);
+    const stage = stages.find(({ id }) => id === change.toRankId);
     return (
       <ListRow
         key={change.id}
@@ -41,13 +41,7 @@ export function RankHistory({ progress, stages, today, onUndo }: RankHistoryProp
           formatRelativeDate(change.date, today),
           getAuthorName(view, change.authorId),
         ])}
-        leading={
-          <RankEmblem
-            size="sm"
-            index={Math.max(stageIndex, 0)}
-            status={stages[stageIndex]?.status}
-          />
-        }
+        leading={<CatalogRankEmblem size="sm" rankId={change.toRankId} status={stage?.status} />}
         trailingControl={
           onUndo &&
           change === undoableChange && (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { FailedActions } from '@/components/activity/failed-actions';
+import { FailedDocumentActions } from '@/components/activity/failed-actions';
 import { FeedNote } from '@/components/activity/feed-notes';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/column';
@@ -12,12 +12,10 @@ import { SPACING } from '@/constants/layout';
 import { toIsoDate } from '@/domain/dates';
 import type { IsoDate, Youth } from '@/domain/documents';
 import { getRecordItem, type RecordItem } from '@/domain/feed/feed-item';
-import { findFailedEntries } from '@/domain/feed/not-sent';
 import { explainBlockedRevert } from '@/domain/feed/sentences';
 import type { ProgressRecord } from '@/domain/progress-record';
 import { getAuthorName } from '@/domain/section-view';
 import { useSection } from '@/hooks/use-section';
-import { useOutbox } from '@/hooks/use-sync';
 import { formatRelativeDate, formatTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/format-name';
 import { describeRevision } from '@/utils/format-record';
@@ -58,7 +56,6 @@ interface HistoryRowProps {
 
 function HistoryRow({ item, isNoteReplaced, today }: HistoryRowProps) {
   const view = useSection();
-  const outbox = useOutbox();
   const { revision, recordedAt, syncState } = item;
   const description = describeRevision(revision, today);
   const blockedRevertText = explainBlockedRevert(item, view);
@@ -83,11 +80,7 @@ function HistoryRow({ item, isNoteReplaced, today }: HistoryRowProps) {
         {!!blockedRevertText && <FeedNote label="Still done" text={blockedRevertText} />}
       </Column>
       {syncState === 'failed' && (
-        <FailedActions
-          entries={findFailedEntries(outbox.entries, item)}
-          role={view.membership.role}
-          description={description}
-        />
+        <FailedDocumentActions documents={[revision]} description={description} />
       )}
     </>
   );

@@ -20,7 +20,7 @@ import { YouthListControls } from './youth-list-controls';
 
 interface YouthListProps {
   rows: readonly YouthRow[];
-  /** Shown above the search field. */
+  /** Shown above the search field. A search hides them, so that results clear the keyboard. */
   notices: ReactNode;
   footer: ReactElement;
   /** Must be stable, so that unchanged rows skip rendering. */
@@ -68,7 +68,7 @@ export function YouthList({ rows, notices, footer, onOpenYouth }: YouthListProps
       refreshControl={<SyncRefreshControl />}
       ListHeaderComponent={
         <Column>
-          {notices}
+          {!isSearching && notices}
           <YouthListControls
             query={query}
             onChangeQuery={setQuery}
