@@ -24,7 +24,7 @@ export function useFailedEntryActions() {
       retry: (entries: readonly OutboxEntry[]) =>
         store.retryEntries(entries).catch(showStorageError),
 
-      async discard(entries: readonly OutboxEntry[]) {
+      discard: async (entries: readonly OutboxEntry[]) => {
         const isSingle = entries.length === 1;
         const isConfirmed = await confirm({
           title: isSingle ? 'Discard this change?' : `Discard ${entries.length} changes?`,

@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TextButton } from '@/components/ui/text-button';
 import { listActiveRequirements } from '@/domain/catalog';
-import type { Rank } from '@/domain/documents';
+import type { Rank, Requirement } from '@/domain/documents';
 import { PROGRESS_STATE_LABELS } from '@/domain/labels';
 import { listRequirementPresets } from '@/domain/plan/group-selection';
 import { formatCount, getFullName } from '@/domain/text';
@@ -37,10 +37,10 @@ export function CatchUpForm({ progress, rank, onClose }: CatchUpFormProps) {
   const { youth } = progress;
   const requirements = listActiveRequirements(catalog, rank.id);
   const { doneCount, requirementCount } = getRankProgress(progress, catalog, rank.id);
+  const isDone = ({ id }: Requirement) => isRequirementDone(progress, id);
+  const openRequirements = requirements.filter((requirement) => !isDone(requirement));
 
-  const { selectedIds, toggleId, selectIds } = useSelection(
-    requirements.map(({ id }) => id).filter((id) => !isRequirementDone(progress, id)),
-  );
+  const { selectedIds, toggleId, selectIds } = useSelection(openRequirements.map(({ id }) => id));
   const groupSave = useGroupSave({
     targets: Array.from(selectedIds, (requirementId) => ({ youthId: youth.id, requirementId })),
     hasUnsavedSelection: selectedIds.size > 0,
@@ -71,7 +71,10 @@ export function CatchUpForm({ progress, rank, onClose }: CatchUpFormProps) {
             />
           </Column>
         }
-        sections={[{ key: 'requirements', data: requirements }]}
+        sections={[
+          { key: 'open', data: openRequirements },
+          { key: 'done', title: 'Already done', data: requirements.filter(isDone) },
+        ]}
         getKey={({ id }) => id}
         renderRow={({ id, title }, position) => (
           <SelectionRow

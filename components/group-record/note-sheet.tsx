@@ -1,13 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-
-import { FormTextField } from '@/components/ui/form-text-field';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { PixelButton } from '@/components/ui/pixel-button';
+import { TextField } from '@/components/ui/text-field';
 import { MAX_LENGTH, noteSchema } from '@/domain/fields';
-
-const formSchema = z.object({ note: noteSchema });
+import { useSingleFieldForm } from '@/hooks/use-single-field-form';
 
 interface NoteSheetProps {
   note: string;
@@ -18,11 +13,11 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ note, hint, onSubmit }: NoteSheetProps) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { note },
+  const { submit, fieldProps } = useSingleFieldForm({
+    schema: noteSchema,
+    initialText: note,
+    onSubmit: (text) => Promise.resolve(onSubmit(text)),
   });
-  const submit = () => void handleSubmit((values) => onSubmit(values.note))();
 
   return (
     <ModalSheet
@@ -31,9 +26,10 @@ export function NoteSheet({ note, hint, onSubmit }: NoteSheetProps) {
       onClose={submit}
       footer={<PixelButton label="Continue" onPress={submit} />}
     >
-      <FormTextField
-        control={control}
-        name="note"
+      <TextField
+        {...fieldProps}
+        // The return key adds a line.
+        onSubmitEditing={undefined}
         label="Note"
         hint={hint}
         counterLimit={MAX_LENGTH.note}

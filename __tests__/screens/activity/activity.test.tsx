@@ -34,16 +34,21 @@ async function saveNote(note) {
   await screen.findByRole('button', { name: 'Undo' });
 }
 
-/** Shows the feed with one record that the server has refused, although a retry is allowed. */
+/** Shows the feed with one record that the rules refused while its author was not a leader. */
 async function renderFailedRecord() {
   const troop = await createTestTroop(admin);
   const device = await createSignedInDevice(troop.leader);
   device.goOffline();
   await device.save(troop.sectionId, recordProgress(troop.target, { state: 'done' }));
-  await device.restartApp();
-  const { store } = device.session;
-  await store.failEntries(store.listOutboxEntries());
+  await admin.addMembership(troop.sectionId, troop.leader, {
+    role: 'youth',
+    youthId: troop.youthId,
+  });
   device.goOnline();
+  await waitFor(() =>
+    expect(device.session.store.listOutboxEntries()).toMatchObject([{ state: 'failed' }]),
+  );
+  await admin.addMembership(troop.sectionId, troop.leader, { role: 'leader' });
   device.services.preferences.update({ lastSectionId: troop.sectionId });
   renderApp(device);
   await pressTab('Activity');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { TestSection } from '@/__tests__/support/test-section';
 import { correctRank, promoteYouth } from '@/domain/commands/change-rank';

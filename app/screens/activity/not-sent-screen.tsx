@@ -89,17 +89,19 @@ export function NotSentScreen({ navigation }: RootScreenProps<'NotSent'>) {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState
-            illustration="summit"
-            title="Nothing to review"
-            message={
-              pendingCount > 0
-                ? `${formatCount(pendingCount, 'change')} will be sent as soon as there is signal.`
-                : 'Changes that are not accepted show here.'
-            }
-          >
-            <PixelButton label="Go back" onPress={() => navigation.goBack()} />
-          </EmptyState>
+          unreadableSaveCount > 0 ? null : (
+            <EmptyState
+              illustration="summit"
+              title="Nothing to review"
+              message={
+                pendingCount > 0
+                  ? `${formatCount(pendingCount, 'change')} will be sent as soon as there is signal.`
+                  : 'Changes that are not accepted show here.'
+              }
+            >
+              <PixelButton label="Go back" onPress={() => navigation.goBack()} />
+            </EmptyState>
+          )
         }
       />
       {retryItems.length > 1 && (

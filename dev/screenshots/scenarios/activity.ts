@@ -2,12 +2,15 @@ import type { Scenarios } from '@/dev/screenshots/scenario';
 import { getMembershipId } from '@/domain/documents';
 
 export const scenarios: Scenarios = {
-  activity: async ({ signIn, press, waitForText, capture, sample }) => {
+  activity: async ({ signIn, press, scroll, waitForText, capture, sample }) => {
     await signIn('leader');
     await press(sample.troop.name);
     await press('Activity');
     await waitForText('Live');
     await capture('activity');
+    await press(/^3 youth finished/);
+    await scroll(300);
+    await capture('activity-group');
 
     await press('Filter');
     await waitForText('Recorded by');
@@ -15,6 +18,15 @@ export const scenarios: Scenarios = {
     await press(/^Mei /);
     await waitForText(/Earlier note/);
     await capture('activity-one-youth');
+    await press(/^Remove filter/);
+    await press('Plan');
+    await press(/^Ready to promote:/);
+    await press('Promote Émile Roy');
+    await press('Promote');
+    await press('Back');
+    await press('Activity');
+    await waitForText(/Émile Roy moved up/);
+    await capture('activity-promotion');
   },
 
   'activity-failed': async ({
@@ -26,16 +38,17 @@ export const scenarios: Scenarios = {
     sample,
     firestore,
   }) => {
+    const youthCount = 5;
     const membershipId = getMembershipId(sample.troop.id, sample.accounts.leader.id);
     const membership = firestore.doc(`memberships/${membershipId}`);
     await signIn('leader');
     await press(sample.troop.name);
     await press('Plan');
-    await press(/ need it$/);
+    await press(new RegExp(`, ${youthCount} need it$`));
     await setOffline(true);
     await press(/^Save for/);
     await press('Activity');
-    await press(/^\d+ youth finished/);
+    await waitForText('Pending');
     await capture('activity-offline');
 
     // The rules refuse a youth's records. The restored role then allows a retry.
@@ -44,7 +57,7 @@ export const scenarios: Scenarios = {
       youthId: sample.troop.youthIdByFirstName.get('Amara'),
     });
     await setOffline(false);
-    await waitForText(/could not be sent/);
+    await waitForText(`${youthCount} changes could not be sent`);
     await membership.update({ role: 'leader', youthId: null });
     await press('Activity');
     await waitForText('Retry');
