@@ -7,12 +7,13 @@ import type { ReminderOptions } from '@/domain/reminders/reminder-setting';
 import type { SectionView } from '@/domain/section-view';
 
 import { useNotificationPermission } from './use-notification-permission';
+import { useNow } from './use-now';
 import { useSave } from './use-save';
 import { useServices } from './use-services';
 import { useSession } from './use-session';
 
 export function useNextReminder(view: SectionView) {
-  const now = useServices().getNow();
+  const now = useNow();
   const lastNotifiedDate = useStore(
     useSession().reminders.state,
     ({ lastNotifiedDates }) => lastNotifiedDates[view.section.id] ?? null,

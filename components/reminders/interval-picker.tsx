@@ -2,8 +2,8 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Column } from '@/components/ui/column';
-import { GroupLabel } from '@/components/ui/group-label';
 import { IconButton } from '@/components/ui/icon-button';
+import { LabeledGroup } from '@/components/ui/labeled-group';
 import { Row } from '@/components/ui/row';
 import { MAX_INTERVAL_DAYS, MIN_INTERVAL_DAYS } from '@/domain/reminders/reminder-setting';
 import { formatCount } from '@/domain/text';
@@ -17,8 +17,7 @@ interface IntervalPickerProps {
 
 export function IntervalPicker({ intervalDays, onChange }: IntervalPickerProps) {
   return (
-    <Column gap="sm">
-      <GroupLabel>Remind me after</GroupLabel>
+    <LabeledGroup label="Remind me after">
       <Card>
         <Row>
           <IconButton
@@ -56,6 +55,6 @@ export function IntervalPicker({ intervalDays, onChange }: IntervalPickerProps) 
           ))}
         </Row>
       </Card>
-    </Column>
+    </LabeledGroup>
   );
 }

@@ -10,10 +10,13 @@ import { useNextReminder } from '@/hooks/use-reminders';
 import { useToday } from '@/hooks/use-today';
 import { formatDayHeading, formatRelativeDate, formatTime } from '@/utils/format-date';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function formatReminderTime(remindAt: EpochMs, today: IsoDate): string {
   const date = toIsoDate(remindAt);
   const day = countDaysBetween(today, date) === 1 ? 'Tomorrow' : formatDayHeading(date, today);
-  return `${day} at ${formatTime(remindAt)}`;
+  const time = `at ${formatTime(remindAt)}`.replace(/\s/g, NO_BREAK_SPACE);
+  return `${day} ${time}`;
 }
 
 export function NextReminderCard({ view }: { view: SectionView }) {

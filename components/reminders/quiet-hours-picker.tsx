@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Column } from '@/components/ui/column';
-import { GroupLabel } from '@/components/ui/group-label';
+import { LabeledGroup } from '@/components/ui/labeled-group';
 import { Row } from '@/components/ui/row';
 import { TimeField } from '@/components/ui/time-field';
 import type { QuietHours } from '@/domain/reminders/quiet-hours';
@@ -16,8 +15,7 @@ interface QuietHoursPickerProps {
 export function QuietHoursPicker({ quietHours, onChange }: QuietHoursPickerProps) {
   const { quietStart, quietEnd } = quietHours;
   return (
-    <Column gap="sm">
-      <GroupLabel>Quiet hours</GroupLabel>
+    <LabeledGroup label="Quiet hours">
       <Card>
         <Row isWrapping>
           <View style={styles.field}>
@@ -38,10 +36,10 @@ export function QuietHoursPicker({ quietHours, onChange }: QuietHoursPickerProps
         <AppText variant="caption" color="textMuted">
           {quietStart === quietEnd
             ? 'Both times are the same, so a reminder can arrive at any hour.'
-            : 'A reminder that falls in these hours waits until they end.'}
+            : 'Reminders wait until these hours end.'}
         </AppText>
       </Card>
-    </Column>
+    </LabeledGroup>
   );
 }
 

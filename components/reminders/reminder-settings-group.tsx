@@ -1,6 +1,5 @@
 import { Badge } from '@/components/ui/badge';
-import { Column } from '@/components/ui/column';
-import { GroupLabel } from '@/components/ui/group-label';
+import { LabeledGroup } from '@/components/ui/labeled-group';
 import { ListCard } from '@/components/ui/list-card';
 import { ListRow } from '@/components/ui/list-row';
 import { getReminderOptions, type ReminderOptions } from '@/domain/reminders/reminder-setting';
@@ -49,8 +48,7 @@ export function ReminderSettingsGroup({ onOpenSection }: ReminderSettingsGroupPr
   if (sections.length === 0) return null;
 
   return (
-    <Column gap="sm">
-      <GroupLabel>Reminders</GroupLabel>
+    <LabeledGroup label="Reminders">
       <PermissionBanner />
       <ListCard>
         {sections.map(({ sectionId, name }) => (
@@ -67,6 +65,6 @@ export function ReminderSettingsGroup({ onOpenSection }: ReminderSettingsGroupPr
           trailing={permission && <Badge {...PERMISSION_BADGES[permission]} />}
         />
       </ListCard>
-    </Column>
+    </LabeledGroup>
   );
 }
