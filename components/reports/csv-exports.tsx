@@ -1,5 +1,4 @@
-import { Column } from '@/components/ui/column';
-import { GroupLabel } from '@/components/ui/group-label';
+import { LabeledGroup } from '@/components/ui/labeled-group';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { createHistoryCsv } from '@/domain/reports/history-csv';
 import { createRosterCsv } from '@/domain/reports/roster-csv';
@@ -26,8 +25,7 @@ export function CsvExports() {
     });
 
   return (
-    <Column>
-      <GroupLabel>Export to a spreadsheet (CSV)</GroupLabel>
+    <LabeledGroup label="Export to a spreadsheet (CSV)">
       <ReportCard
         title="Roster"
         description="Names, birth dates and ranks. It can be imported again."
@@ -37,14 +35,14 @@ export function CsvExports() {
         onPress={() => void shareRoster()}
       />
       <ReportCard
-        title="Full history"
+        title={percent === null ? 'Full history' : `Preparing… ${percent}%`}
         description="Every record, note and rank change, with who made it."
         icon="history"
         tone="orange"
-        isDisabled={isSharing}
+        isDisabled={isSharing && percent === null}
         onPress={() => void shareHistory()}
       />
       {percent !== null && <ProgressBar percent={percent} label="Preparing the history" />}
-    </Column>
+    </LabeledGroup>
   );
 }

@@ -7,10 +7,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { ToneContext } from '@/contexts/theme-context';
+import { THEMES } from '@/constants/theme';
+import { ThemeContext, ToneContext } from '@/contexts/theme-context';
 import { SETUP_STEPS, type SetupStep } from '@/domain/setup-steps';
 import { useSetupChecklist } from '@/hooks/use-setup-checklist';
-import { useTheme } from '@/hooks/use-theme';
 
 const STEP_APPEARANCES: Record<SetupStep, { label: string; icon: IconName }> = {
   ranks: { label: 'Ranks', icon: 'flag' },
@@ -26,22 +26,24 @@ interface StepButtonProps {
 
 function StepButton({ step, isCompleted, onPress }: StepButtonProps) {
   const { label, icon } = STEP_APPEARANCES[step];
-  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={`Set up ${step}${isCompleted ? ', done' : ''}`}
       onPress={() => onPress()}
-      style={[styles.step, { backgroundColor: colors.surface }]}
+      style={styles.step}
     >
-      <ToneContext value={undefined}>
-        <Icon
-          name={isCompleted ? 'check-circle' : icon}
-          color={isCompleted ? 'success' : 'primary'}
-        />
-        <AppText variant="label" color={isCompleted ? 'textMuted' : 'text'}>
-          {label}
-        </AppText>
-      </ToneContext>
+      {/* The pastel card is light in both themes. */}
+      <ThemeContext value={THEMES.light}>
+        <ToneContext value={undefined}>
+          <Icon
+            name={isCompleted ? 'check-circle' : icon}
+            color={isCompleted ? 'success' : 'primary'}
+          />
+          <AppText variant="label" color={isCompleted ? 'textMuted' : 'text'}>
+            {label}
+          </AppText>
+        </ToneContext>
+      </ThemeContext>
     </Touchable>
   );
 }
@@ -101,5 +103,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xxs,
     padding: SPACING.sm,
     borderRadius: RADIUS.md,
+    backgroundColor: THEMES.light.colors.surface,
   },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressTab, renderSection } from '@/__tests__/support/render-app';
 import { createTestTroop, setUpEmulatorTests } from '@/__tests__/support/test-troop';
@@ -13,7 +13,7 @@ async function openEditor(createTroop = createTestTroop) {
   const { coordinator, sectionId } = await createTroop(admin);
   const device = await renderSection(coordinator, sectionId);
   await pressTab('Section');
-  await act(async () => device.goOffline());
+  device.goOffline();
   await pressButton(/^Ranks and requirements/);
 
   async function readCatalog() {

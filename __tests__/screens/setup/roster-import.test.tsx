@@ -44,14 +44,21 @@ async function openImport(createTroop = createTestTroop) {
   return { device, chooseFile, confirmImport };
 }
 
-/** Returns the sample workbook with its sheet listed twice, the second time as "Cubs". */
+/** Returns the sample workbook with a copy of its sheet, named "Cubs". */
 function createTwoSheetWorkbook() {
   const entries = unzipSync(readFileSync(join(__dirname, '../../fixtures/rosters/workbook.xlsx')));
-  const workbookXml = strFromU8(entries['xl/workbook.xml']).replace(
-    /<sheet [^>]*>/,
-    (sheet) => sheet + sheet.replace(/name="[^"]*"/, 'name="Cubs"'),
-  );
-  return zipSync({ ...entries, 'xl/workbook.xml': strToU8(workbookXml) });
+  const copyElement = (path, pattern) => {
+    const xml = strFromU8(entries[path]).replace(
+      pattern,
+      (element) =>
+        element +
+        element.replace('rId4', 'rId5').replace('sheet1', 'sheet2').replace('Roster', 'Cubs'),
+    );
+    entries[path] = strToU8(xml);
+  };
+  copyElement('xl/workbook.xml', /<sheet [^>]*>/);
+  copyElement('xl/_rels/workbook.xml.rels', /<Relationship Id="rId4"[^>]*>/);
+  return zipSync({ ...entries, 'xl/worksheets/sheet2.xml': entries['xl/worksheets/sheet1.xml'] });
 }
 
 test('pasted rows with no question go straight to the preview', async () => {
@@ -98,11 +105,12 @@ test('columns with no header are matched by hand', async () => {
 
 test('a recognized column match is corrected from the preview', async () => {
   const { chooseFile, confirmImport } = await openImport();
-  await chooseFile(`Known as,${HEADER}Vee,${IVY_ROW}`);
+  await chooseFile(`Known as,Forename,Surname,DOB,Rank\nVee,${IVY_ROW}`);
 
   await pressButton('Change columns');
   await pressButton(/^Known as/);
-  await pressButton('First name');
+  // The menu is drawn after the column that already has this label.
+  await user.press(screen.getAllByText('First name').at(-1));
   await pressButton('Continue');
 
   expect(await confirmImport()).toMatchObject([{ firstName: 'Vee', lastName: 'Park' }]);

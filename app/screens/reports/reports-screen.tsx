@@ -4,10 +4,9 @@ import type { SectionScreenProps } from '@/app/navigation/routes';
 import { CsvExports } from '@/components/reports/csv-exports';
 import { ReportCard } from '@/components/reports/report-card';
 import { RankGridPicker, YouthReportPicker } from '@/components/reports/report-pickers';
-import { Column } from '@/components/ui/column';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormScreen } from '@/components/ui/form-screen';
-import { GroupLabel } from '@/components/ui/group-label';
+import { LabeledGroup } from '@/components/ui/labeled-group';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useSection } from '@/hooks/use-section';
@@ -44,8 +43,7 @@ export function ReportsScreen({ navigation }: SectionScreenProps<'Reports'>) {
 
   return (
     <FormScreen title="Reports" subtitle={section.name} onBack={goBack}>
-      <Column>
-        <GroupLabel>Print or send (PDF)</GroupLabel>
+      <LabeledGroup label="Print or send (PDF)">
         <ReportCard
           title={PDF_TITLES.youth}
           description="One youth’s trail, with dates and notes, for their family."
@@ -62,7 +60,7 @@ export function ReportsScreen({ navigation }: SectionScreenProps<'Reports'>) {
           isDisabled={activeYouth.length === 0}
           onPress={() => setOpenPicker('rank')}
         />
-      </Column>
+      </LabeledGroup>
       {membership.role === 'coordinator' && <CsvExports />}
     </FormScreen>
   );
