@@ -1,4 +1,4 @@
-import type { EpochMs, HistoryEntry } from './documents';
+import type { EpochMs, HistoryEntry, SectionDocument } from './documents';
 import { compareCodeUnits } from './text';
 
 function compareEntries(left: HistoryEntry, right: HistoryEntry): number {
@@ -27,7 +27,7 @@ export function getRecordedAt(entry: Pick<HistoryEntry, 'updatedAt' | 'syncedAt'
   return Math.min(entry.updatedAt, entry.syncedAt ?? Infinity);
 }
 
-/** Returns an `updatedAt` that orders a new entry after all of `entries`, whatever the clock says. */
-export function getNextUpdatedAt(entries: readonly HistoryEntry[], now: EpochMs): EpochMs {
-  return entries.reduce((updatedAt, entry) => Math.max(updatedAt, entry.updatedAt + 1), now);
+/** Returns an `updatedAt` that orders a new write after all of `documents`, whatever the clock says. */
+export function getNextUpdatedAt(documents: readonly SectionDocument[], now: EpochMs): EpochMs {
+  return documents.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt + 1), now);
 }

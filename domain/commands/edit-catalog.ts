@@ -3,6 +3,7 @@ import { getRequired } from '@/domain/collections';
 import type { Rank, Requirement } from '@/domain/documents';
 import { AppError } from '@/domain/errors';
 import { rankNameSchema, requirementTitleSchema } from '@/domain/fields';
+import { getNextUpdatedAt } from '@/domain/history';
 import type { DocumentWrite, FieldsOf, SetWrite } from '@/domain/writes';
 
 import { assertCoordinator, type Command, type CommandContext } from './command';
@@ -65,9 +66,13 @@ function mergeItem(collection: CatalogCollection, id: string, fields: CatalogFie
   return ({ view, now }) => {
     assertCoordinator(view);
     const sectionId = view.section.id;
-    return [
-      { operation: 'merge', collection, sectionId, id, fields: { ...fields, updatedAt: now } },
-    ];
+    const { rankById, requirementById } = view.catalog;
+    const item = getRequired<Rank | Requirement>(
+      collection === 'ranks' ? rankById : requirementById,
+      id,
+    );
+    const updatedAt = getNextUpdatedAt([item], now);
+    return [{ operation: 'merge', collection, sectionId, id, fields: { ...fields, updatedAt } }];
   };
 }
 

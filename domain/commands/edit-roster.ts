@@ -8,6 +8,7 @@ import {
   lastNameSchema,
   patrolNameSchema,
 } from '@/domain/fields';
+import { getNextUpdatedAt } from '@/domain/history';
 import type { FieldsOf, MergeWrite, SetWrite } from '@/domain/writes';
 
 import { correctRank } from './change-rank';
@@ -55,12 +56,13 @@ function createYouthMerge(
   fields: Partial<FieldsOf<'youth'>>,
 ): MergeWrite<'youth'> {
   assertCoordinator(view);
+  const { youth } = getRequired(view.youthById, youthId);
   return {
     operation: 'merge',
     collection: 'youth',
     sectionId: view.section.id,
     id: youthId,
-    fields: { ...fields, updatedAt: now },
+    fields: { ...fields, updatedAt: getNextUpdatedAt([youth], now) },
   };
 }
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { FirebaseError } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
 import {
@@ -59,6 +60,8 @@ export function createFirestoreDatabase(
   auth: Auth,
   userId: string,
 ): RemoteDatabase {
+  // Two `enableNetwork` calls in a row open the write stream twice, which breaks the SDK for good.
+  const restartMutex = new Mutex();
   const queryByField = (path: string, field: string, value: string) =>
     query(collection(firestore, path), where(field, '==', value));
 
@@ -100,10 +103,11 @@ export function createFirestoreDatabase(
         // The caller retries, so no back-off timer outlives `close`.
         { maxAttempts: 1 },
       ),
-    async restartConnection() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    restartConnection: () =>
+      restartMutex.runExclusive(async () => {
+        await disableNetwork(firestore);
+        await enableNetwork(firestore);
+      }),
     close: () => terminate(firestore),
   };
 }
