@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 
@@ -40,5 +40,5 @@ export async function fillField(label: string | RegExp, text: string) {
 
 /** Answers the open date or time picker with `value`. */
 export async function confirmPicker(value: string) {
-  await fillField('Picker value', value);
+  fireEvent.changeText(await screen.findByLabelText('Picker value'), value);
 }
