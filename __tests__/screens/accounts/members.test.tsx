@@ -95,7 +95,7 @@ test("an archived youth's access can be removed", async () => {
   await pressButton('Remove access for Noah');
   await pressButton('Remove');
 
-  await waitFor(() => expect(screen.queryByText('Still has access')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Still has access')).not.toBeOnTheScreen());
 });
 
 test('handing over makes the coordinator a leader and closes Members', async () => {

@@ -246,7 +246,7 @@ describe('removal', () => {
 
     leaderDevice.goOnline();
 
-    await waitFor(() => expect(screen.queryByText('1st Lakeside Troop')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1st Lakeside Troop')).not.toBeOnTheScreen());
     expect(screen.getByText('Willow Creek Pack')).toBeOnTheScreen();
   });
 

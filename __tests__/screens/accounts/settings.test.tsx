@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressTab, renderSection } from '@/__tests__/support/render-app';
-import { createTestTroop, setUpEmulatorTests } from '@/__tests__/support/test-troop';
+import {
+  createSignedInDevice,
+  createTestTroop,
+  setUpEmulatorTests,
+} from '@/__tests__/support/test-troop';
 import { recordProgress } from '@/domain/commands/record-progress';
 
 const admin = setUpEmulatorTests();
@@ -107,6 +111,22 @@ describe('deleting the account', () => {
     expect(device.storage.findKeysContaining('Diallo')).toEqual([]);
   });
 
+  test('unsent changes are deleted even if Firebase ends the sign-in before the reply', async () => {
+    const { leader, sectionId, target } = await createTestTroop(admin);
+    const device = await createSignedInDevice(leader);
+    const { account, backend } = device.services;
+    device.goOffline();
+    await device.save(sectionId, recordProgress(target, { state: 'done' }));
+    jest.spyOn(backend, 'call').mockImplementationOnce(async () => {
+      await backend.signOut();
+      await waitFor(() => expect(account.state.getState().status).toBe('signed_out'));
+    });
+
+    await account.deleteAccount([]);
+
+    expect(device.storage.findKeysContaining(sectionId)).toEqual([]);
+  });
+
   test('other leaders see its records as by "Former member"', async () => {
     const { coordinator, leader, sectionId, target } = await createTestTroop(admin);
     await admin.addRevision(sectionId, { ...target, authorId: leader.id });
@@ -131,7 +151,7 @@ describe('deleting the account', () => {
     await pressButton('Choose a leader');
     await pressButton('Sam Okafor');
     await pressButton('Hand over');
-    await waitFor(() => expect(screen.queryByText('Hand over first')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Hand over first')).not.toBeOnTheScreen());
     await deleteAccount();
 
     expect(await admin.readMembership(sectionId, leader.id)).toMatchObject({ role: 'coordinator' });

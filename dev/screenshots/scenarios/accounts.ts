@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Scenarios } from '@/dev/screenshots/scenario';
 import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
 import { fetchSignInCode } from '@/dev/servers/inbox-client';
+import { getRequired } from '@/domain/collections';
 
 export const scenarios: Scenarios = {
   'sign-in': async ({ press, fill, waitForText, setOffline, capture, sample }) => {
@@ -86,7 +87,9 @@ export const scenarios: Scenarios = {
 
     await press('Done');
     await firestore
-      .doc(`sections/${sample.troop.id}/youth/${sample.troop.youthIdByFirstName.Amara}`)
+      .doc(
+        `sections/${sample.troop.id}/youth/${getRequired(sample.troop.youthIdByFirstName, 'Amara')}`,
+      )
       .update({ archived: true, syncedAt: FieldValue.serverTimestamp() });
     await waitForText('Still has access');
     await setOffline(true);
