@@ -32,13 +32,16 @@ test('a new leader gets the default setting in the time zone of their device', a
 });
 
 test('the default setting is not a pending change', async () => {
-  const { leader } = await createTestTroop(admin);
+  const { leader, sectionId } = await createTestTroop(admin);
   const device = await createSignedInDevice(leader);
-  device.goOffline();
+  const unsentCounts = [];
+  device.session.store.events.subscribe(() => unsentCounts.push(device.session.getUnsentCount()));
 
-  await device.session.reminders.refresh();
+  await waitUntil(async () =>
+    expect((await device.readView(sectionId)).reminderSetting).not.toBeNull(),
+  );
 
-  expect(device.session.getUnsentCount()).toBe(0);
+  expect(unsentCounts.filter((count) => count > 0)).toEqual([]);
 });
 
 test('the default does not overwrite a setting that the device has not pulled yet', async () => {
