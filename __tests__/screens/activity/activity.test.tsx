@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createDeviceWithFailedRecord } from '@/__tests__/support/failed-record';
 import {
   fillField,
   pressButton,
@@ -34,18 +35,9 @@ async function saveNote(note) {
   await screen.findByRole('button', { name: 'Undo' });
 }
 
-/** Shows the feed with one record that is marked as refused, and that the rules accept on a retry. */
 async function renderFailedRecord() {
   const troop = await createTestTroop(admin);
-  const device = await createSignedInDevice(troop.leader);
-  device.goOffline();
-  await device.save(troop.sectionId, recordProgress(troop.target, { state: 'done' }));
-  // The restart drops the write that Firestore has queued in memory.
-  await device.restartApp();
-  const { store } = device.session;
-  await store.syncStore.failEntry(store.listOutboxEntries()[0]);
-  device.goOnline();
-  device.services.preferences.update({ lastSectionId: troop.sectionId });
+  const device = await createDeviceWithFailedRecord(admin, troop);
   renderApp(device);
   await pressTab('Activity');
   await screen.findByText('Failed');

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
+  confirmPicker,
   fillField,
   pressButton,
   pressTab,
@@ -104,7 +105,7 @@ test('a patrol and a youth of another rank get one state, date and note', async 
   await pressButton('Mark as: Done');
   await pressButton('In progress');
   await pressButton('Date: Today');
-  fireEvent.changeText(await screen.findByLabelText('Picker value'), date);
+  await confirmPicker(date);
   await pressButton('Add note');
   await screen.findByText('Each selected youth can read this note.');
   await fillField('Note', 'Practised in pairs');
