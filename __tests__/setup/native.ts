@@ -36,3 +36,6 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount) => new Uint8Array(mockCrypto.randomBytes(byteCount)),
   getRandomValues: (array) => mockCrypto.randomFillSync(array),
 }));
+
+// The Android build requires its native module on import. Tests hand in `TestDatePicker`.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
