@@ -37,7 +37,7 @@ async function openSectionTab({ signIn, press }: ScenarioContext) {
 
 export const scenarios: Scenarios = {
   'new-catalog': async (context) => {
-    const { press, fill, waitForText, capture } = context;
+    const { page, press, fill, waitForText, capture } = context;
     await createSection(context);
     await capture('setup-checklist');
     await press('Set up ranks');
@@ -53,6 +53,8 @@ export const scenarios: Scenarios = {
     await fill('Ranks and requirements', 'Cub\n- Say the promise\n- Tie a reef knot');
     await press('Preview');
     await press('Use these ranks');
+    await waitForText('Added to your catalog');
+    await page.getByText('Added to your catalog').waitFor({ state: 'hidden' });
     await press('Add requirements to Cub');
     await fill('Requirement', 'Pack a bag for a day out');
     await press('Add');
