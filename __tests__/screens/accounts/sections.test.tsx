@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createDeviceWithFailedRecord } from '@/__tests__/support/failed-record';
 import {
   fillField,
   pressButton,
@@ -208,6 +209,19 @@ describe('leaving', () => {
     await pressButton('Leave');
 
     expect(await screen.findByRole('button', { name: 'Join with a code' })).toBeOnTheScreen();
+  });
+
+  test('a failed record is discarded after a confirmation that gives the count', async () => {
+    const device = await createDeviceWithFailedRecord(admin, await createTestTroop(admin));
+    renderApp(device);
+
+    await pressTab('Section');
+    await pressButton('Leave 1st Lakeside Troop');
+    await screen.findByText('Leave and discard 1 change?');
+    await pressButton('Discard');
+
+    await screen.findByText('You left 1st Lakeside Troop');
+    expect(device.session.store.listOutboxEntries()).toEqual([]);
   });
 
   test('unsent records are kept when the request to leave fails', async () => {

@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressTab, renderSection } from '@/__tests__/support/render-app';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  renderSection,
+  user,
+} from '@/__tests__/support/render-app';
 import {
   createSignedInDevice,
   createTestTroop,
@@ -31,9 +37,10 @@ async function renderSettingsWithUnsentRecord() {
   return { device, sectionId };
 }
 
+/** The dialog is rendered after the screen, which can have a button of the same name. */
 async function confirmDialog(title, buttonName) {
   await screen.findByRole('heading', { name: title });
-  await pressButton(buttonName);
+  await user.press(screen.getAllByRole('button', { name: buttonName }).at(-1));
 }
 
 async function deleteAccount() {
@@ -71,7 +78,7 @@ describe('signing out', () => {
     await screen.findByText('1 change not sent yet');
 
     device.link.setState('up');
-    await pressButton('Sync now');
+    await confirmDialog('1 change not sent yet', 'Sync now');
 
     await screen.findByText('Sign out?');
     const records = admin.firestore.collection(`sections/${sectionId}/progressRecords`);
