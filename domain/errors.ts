@@ -25,6 +25,7 @@ const ERROR_MESSAGES = {
   section_deletion_unconfirmed: 'Your sections have changed. Check them and try again.',
   unsent_changes: 'Some changes on this phone are not sent yet. Sync them first.',
   storage_failed: 'Not saved. Your phone may be out of space. Free some and try again.',
+  save_too_large: 'That is too much to save at once. Choose fewer and try again.',
   revert_not_allowed:
     'Only the leader who marked this done, or the coordinator, can change it back.',
   promotion_not_allowed: 'This youth is not ready for the next rank.',

@@ -5,6 +5,7 @@ import {
   persistQueryClientSave,
   type Persister,
 } from '@tanstack/react-query-persist-client';
+import { Mutex } from 'async-mutex';
 
 import type { Unsubscribe } from '@/services/emitter';
 import { FORMAT_VERSION } from '@/services/storage/format-version';
@@ -43,6 +44,7 @@ export class QueryCache {
   });
 
   private readonly persistOptions;
+  private readonly persistMutex = new Mutex();
   private readonly persistTimer = new Timer(() => this.persist());
   private subscriptions: Unsubscribe[] = [];
 
@@ -74,9 +76,12 @@ export class QueryCache {
     this.client.clear();
   }
 
+  /** One at a time, because the persister polls without a delay while an earlier call is running. */
   private persist(): void {
     const dehydrateOptions = { shouldDehydrateQuery: isPersisted };
-    void persistQueryClientSave({ ...this.persistOptions, dehydrateOptions });
+    void this.persistMutex.runExclusive(() =>
+      persistQueryClientSave({ ...this.persistOptions, dehydrateOptions }),
+    );
   }
 
   /** Removes the stored cache first, because on a full disk it could not be overwritten. */

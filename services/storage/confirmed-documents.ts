@@ -10,6 +10,7 @@ import {
   type KeyValueStorage,
 } from './key-value-storage';
 import {
+  getCursor,
   INITIAL_PULL_STATE,
   parsePullState,
   resetCollection,
@@ -92,14 +93,22 @@ export class ConfirmedDocuments {
     return this.shards.get(shardName) ?? EMPTY_SHARD;
   }
 
-  async storeSnapshot({ collection, documents, minCursor }: CollectionSnapshot): Promise<void> {
+  /**
+   * A listener hides the server's copy of a document that has a pending write. If that write is
+   * refused after a restart, only a cursor that has not moved brings the copy back.
+   */
+  async storeSnapshot(
+    { collection, documents, minCursor }: CollectionSnapshot,
+    { hasPendingWrites }: { hasPendingWrites: boolean },
+  ): Promise<void> {
     await this.storeDocuments(collection, documents);
-    const storedCursor = this.pullState.cursors[collection];
-    const cursor = documents.reduce(
+    const previousCursor = getCursor(this.pullState, collection);
+    const latestCursor = documents.reduce(
       (latest, { syncedAt = 0 }) => Math.max(latest, syncedAt),
-      Math.max(storedCursor ?? 0, minCursor),
+      Math.max(previousCursor, minCursor),
     );
-    if (cursor !== storedCursor) {
+    const cursor = hasPendingWrites ? previousCursor : latestCursor;
+    if (cursor !== this.pullState.cursors[collection]) {
       await this.storePullState(setCursor(this.pullState, collection, cursor));
     }
   }

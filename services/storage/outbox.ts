@@ -1,12 +1,16 @@
 import { z } from 'zod';
 
 import { groupBy } from '@/domain/collections';
+import { AppError } from '@/domain/errors';
 import { SYNCED_COLLECTIONS } from '@/domain/sync-collections';
 import { isHistoryWrite, type DocumentWrite, type OutboxEntry } from '@/domain/writes';
 
 import { parseStoredValue, readByPrefix, type KeyValueStorage } from './key-value-storage';
 import { getWriteShardName } from './shards';
 import { getOutboxPrefix } from './storage-keys';
+
+/** Android can write a row of more than 2 MB but cannot read it, and the app would not open. */
+const MAX_SAVE_BYTE_COUNT = 1_900_000;
 
 const writeTargetSchema = z.object({
   sectionId: z.string(),
@@ -95,7 +99,14 @@ export class Outbox {
       state: 'pending',
       write,
     }));
-    await this.storeSave(key, entries);
+    const value = JSON.stringify(entries);
+    if (new TextEncoder().encode(value).length > MAX_SAVE_BYTE_COUNT) {
+      throw new AppError('save_too_large');
+    }
+    await this.storage.setItem(key, value).catch((cause: unknown) => {
+      throw new AppError('storage_failed', { cause });
+    });
+    this.indexSave(key, entries);
   }
 
   /**

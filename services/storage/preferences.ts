@@ -24,17 +24,22 @@ export type PreferenceValues = z.output<typeof preferencesSchema>;
 export class Preferences {
   readonly state = createStore<PreferenceValues>(() => preferencesSchema.parse({}));
 
+  private isLoaded = false;
+
   constructor(private readonly storage: KeyValueStorage) {}
 
   async load(): Promise<void> {
     const storedValue = parseStoredValue(await this.storage.getItem(PREFERENCES_KEY));
     const { data } = preferencesSchema.safeParse(storedValue);
     if (data) this.state.setState(data);
+    this.isLoaded = true;
   }
 
   /** Takes effect at once. If storage fails, the change lasts until the app closes. */
   update(changes: Partial<PreferenceValues>): void {
     this.state.setState(changes);
+    // Storage of a newer format is never loaded, and must stay untouched.
+    if (!this.isLoaded) return;
     this.storage.setItem(PREFERENCES_KEY, JSON.stringify(this.state.getState())).catch(() => {});
   }
 }

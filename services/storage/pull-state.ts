@@ -45,6 +45,12 @@ export function parsePullState(value: unknown): PullState {
   return pullStateSchema.safeParse(value).data ?? RESET_PULL_STATE;
 }
 
+/** Returns where a listener of `collection` starts, once any paged download has its last page. */
+export function getCursor(state: PullState, collection: CollectionName): EpochMs {
+  const download = collection === 'progressRecords' ? state.revisionDownload : null;
+  return download?.latestSyncedAt ?? state.cursors[collection] ?? 0;
+}
+
 /** Also ends the paged download of `collection`, which a cursor replaces. */
 export function setCursor(
   state: PullState,

@@ -48,7 +48,12 @@ export class SyncStore {
   }
 
   storeSnapshot(membership: Membership, snapshot: CollectionSnapshot): Promise<void> {
-    return this.updateSection(membership, (confirmed) => confirmed.storeSnapshot(snapshot));
+    return this.updateSection(membership, (confirmed) => {
+      const hasPendingWrites = this.listSectionEntries(membership.sectionId).some(
+        ({ state, write }) => state === 'pending' && write.collection === snapshot.collection,
+      );
+      return confirmed.storeSnapshot(snapshot, { hasPendingWrites });
+    });
   }
 
   storeRevisionPage(membership: Membership, page: RevisionPage): Promise<void> {

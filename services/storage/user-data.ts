@@ -78,9 +78,7 @@ export class UserData {
   }
 
   async appendToOutbox(writes: readonly DocumentWrite[]): Promise<void> {
-    await this.outbox.append(writes).catch((cause: unknown) => {
-      throw new AppError('storage_failed', { cause });
-    });
+    await this.outbox.append(writes);
     await this.publishWrites(writes);
   }
 
