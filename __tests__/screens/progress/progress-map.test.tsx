@@ -229,7 +229,8 @@ describe('the record sheet', () => {
     await pressButton(/^Tie a bowline, Not started, failed/);
 
     await pressButton(/^Discard/);
-    await pressButton('Discard');
+    await screen.findByText('Discard this change?');
+    await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
 
     await waitFor(() => expect(screen.queryByText('Failed')).toBeNull());
     expect(device.session.store.listOutboxEntries()).toEqual([]);
