@@ -53,6 +53,8 @@ function selectNewestEntries(
   for (const { progress, latestTime } of latestFirst) {
     if (latestTime < newestKeys.minTime) break;
     progress.recordByRequirementId.forEach(({ history }) => {
+      // The last revision has the latest `updatedAt`, which no `getRecordedAt` exceeds.
+      if ((history.at(-1)?.revision.updatedAt ?? 0) < newestKeys.minTime) return;
       for (const { revision } of history) addEntry(getRevisionKey(revision), revision);
     });
     for (const change of listFeedRankChanges(progress)) addEntry(change.id, change);

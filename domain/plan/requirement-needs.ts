@@ -1,7 +1,7 @@
-import { listActiveRequirements } from '@/domain/catalog';
+import { listActiveRequirements, type Catalog } from '@/domain/catalog';
 import type { Rank, Requirement } from '@/domain/documents';
 import type { SectionView } from '@/domain/section-view';
-import type { YouthProgress } from '@/domain/youth-progress';
+import { isRequirementDone, type YouthProgress } from '@/domain/youth-progress';
 
 /** The counts of one requirement, over the active youth whose current rank holds it. */
 export interface RequirementNeed {
@@ -23,13 +23,24 @@ export function listPlanRanks(view: SectionView): Rank[] {
   );
 }
 
-/** Reads each record once, so the cost does not grow with youth times requirements. */
-function countDoneByRequirementId(youth: readonly YouthProgress[]): Map<string, number> {
+const doneIdsByProgress = new WeakMap<YouthProgress, string[]>();
+
+/** Returns the done requirements of the youth's current rank. Only a changed youth is read again. */
+function listDoneRequirementIds(progress: YouthProgress, catalog: Catalog): string[] {
+  const doneIds =
+    doneIdsByProgress.get(progress) ??
+    listActiveRequirements(catalog, progress.currentRankId)
+      .map(({ id }) => id)
+      .filter((id) => isRequirementDone(progress, id));
+  doneIdsByProgress.set(progress, doneIds);
+  return doneIds;
+}
+
+function countDoneByRequirementId(youth: readonly YouthProgress[], catalog: Catalog) {
   const counts = new Map<string, number>();
   for (const progress of youth) {
-    progress.recordByRequirementId.forEach(({ state }, requirementId) => {
-      if (state === 'done') counts.set(requirementId, (counts.get(requirementId) ?? 0) + 1);
-    });
+    for (const id of listDoneRequirementIds(progress, catalog))
+      counts.set(id, (counts.get(id) ?? 0) + 1);
   }
   return counts;
 }
@@ -38,7 +49,7 @@ function countDoneByRequirementId(youth: readonly YouthProgress[]): Map<string, 
 export function listRankNeeds(view: SectionView, rank: Rank): RequirementNeed[] {
   const youth = listYouthInRank(view, rank.id);
   const youthCount = youth.length;
-  const doneCounts = countDoneByRequirementId(youth);
+  const doneCounts = countDoneByRequirementId(youth, view.catalog);
   return listActiveRequirements(view.catalog, rank.id).map((requirement) => {
     const doneCount = doneCounts.get(requirement.id) ?? 0;
     return { requirement, rank, youthCount, doneCount, needCount: youthCount - doneCount };
