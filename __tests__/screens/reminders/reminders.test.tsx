@@ -67,7 +67,7 @@ describe('the reminder settings', () => {
       setting: { enabled: false },
     });
 
-    fireEvent(screen.getByRole('switch', { name: 'Remind me to follow up' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Remind me to follow up'), 'valueChange', true);
 
     await waitFor(() => expect(notifier.promptCount).toBe(1));
     expect(await screen.findByText('Quiet hours')).toBeOnTheScreen();
