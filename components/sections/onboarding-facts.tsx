@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/layout';
 
 const FACTS = [
   { icon: 'touch-app', text: 'Tick off a requirement in one tap.' },
-  { icon: 'cloud-off', text: 'Record at camp with no signal. It syncs later.' },
+  { icon: 'cloud-off', text: 'Record at camp, even with no signal.' },
   { icon: 'lock-outline', text: 'Only invited people can see a section.' },
 ] as const;
 
