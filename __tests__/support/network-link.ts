@@ -6,11 +6,17 @@ import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '@/dev/servers/environments';
 /** "down" fails requests at once. "dead" accepts connections and forwards nothing. */
 export type LinkState = 'up' | 'down' | 'dead';
 
+function trackSocket(socket: Socket, sockets: Set<Socket>) {
+  sockets.add(socket);
+  return socket.on('close', () => sockets.delete(socket)).on('error', () => socket.destroy());
+}
+
 /** One device's TCP link to the emulators. */
 export class NetworkLink {
   private state: LinkState = 'up';
   private readonly servers: Server[] = [];
-  private readonly sockets = new Set<Socket>();
+  private readonly clientSockets = new Set<Socket>();
+  private readonly upstreamSockets = new Set<Socket>();
   private heldConnections: (() => void)[] = [];
 
   async open() {
@@ -27,17 +33,18 @@ export class NetworkLink {
   setState(state: LinkState) {
     this.state = state;
     if (state === 'up') this.heldConnections.splice(0).forEach((forward) => forward());
-    else this.sockets.forEach((socket) => socket.destroy());
+    else this.clientSockets.forEach((socket) => socket.destroy());
   }
 
   close() {
     this.setState('down');
+    this.upstreamSockets.forEach((socket) => socket.destroy());
     this.servers.forEach((server) => server.close());
   }
 
   private async listen(targetPort: number, { refusesWhenDown }: { refusesWhenDown: boolean }) {
     const server = createServer({ noDelay: true }, (client) => {
-      this.track(client);
+      trackSocket(client, this.clientSockets);
       if (this.state === 'up') this.forward(client, targetPort);
       else if (this.state === 'down' && refusesWhenDown) client.destroy();
       else this.heldConnections.push(() => this.forward(client, targetPort));
@@ -49,16 +56,14 @@ export class NetworkLink {
 
   private forward(client: Socket, port: number) {
     if (client.destroyed) return;
-    const upstream = this.track(connect({ host: LOOPBACK_HOST, port, noDelay: true }));
-    client.pipe(upstream).pipe(client);
-    client.on('close', () => upstream.destroy());
+    const upstream = trackSocket(
+      connect({ host: LOOPBACK_HOST, port, noDelay: true }),
+      this.upstreamSockets,
+    );
+    client.pipe(upstream, { end: false }).pipe(client);
+    // As with a real loss of signal, the server does not see the connection end. The Firestore
+    // emulator fails any commit that runs while it is dropping a listener.
+    client.on('close', () => upstream.unpipe(client).resume());
     upstream.on('close', () => client.end());
-  }
-
-  private track(socket: Socket) {
-    this.sockets.add(socket);
-    return socket
-      .on('close', () => this.sockets.delete(socket))
-      .on('error', () => socket.destroy());
   }
 }

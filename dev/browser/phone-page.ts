@@ -1,7 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
 import type { PreviewOptions } from '@/dev/automation';
-import { PREVIEW_URL, TEST_ENVIRONMENT } from '@/dev/servers/environments';
+import { PREVIEW_URL, type Environment } from '@/dev/servers/environments';
 
 export const PHONE_MODELS = {
   390: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -31,8 +31,6 @@ const SYSTEM_FONT_CSS = Object.entries(INTER_STYLE_BY_WEIGHT)
   )
   .join('\n');
 
-const PREVIEW_OPTIONS: PreviewOptions = { environment: TEST_ENVIRONMENT, isPanelVisible: false };
-
 async function loadPreview(page: Page): Promise<void> {
   const [bundleResponse] = await Promise.all([
     page.waitForResponse(/\.bundle\?/, { timeout: NAVIGATION_TIMEOUT_MS }),
@@ -44,9 +42,10 @@ async function loadPreview(page: Page): Promise<void> {
   throw new Error(`Metro could not bundle the app: ${metroError.slice(0, MAX_ERROR_LENGTH)}`);
 }
 
-/** Opens the preview against the test servers, in a phone-sized page with its own storage. */
+/** Opens the preview against the servers of `environment`, in a phone-sized page with its own storage. */
 export async function openPhonePage(
   browser: Browser,
+  environment: Environment,
   width: PhoneWidth,
   onError: (message: string) => void,
 ): Promise<Page> {
@@ -67,9 +66,10 @@ export async function openPhonePage(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   // Leaves Metro's sockets unconnected, so that editing a file does not reload the page.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+  const previewOptions: PreviewOptions = { environment, isPanelVisible: false };
   await page.addInitScript((options) => {
     globalThis.trailmarkPreviewOptions = options;
-  }, PREVIEW_OPTIONS);
+  }, previewOptions);
   await page.addInitScript((css) => {
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(css);

@@ -8,6 +8,7 @@ import { setOffline, signInWithoutCode } from '@/dev/browser/dev-controls';
 import { createPageActions } from '@/dev/browser/page-actions';
 import { openPhonePage, type PhoneWidth } from '@/dev/browser/phone-page';
 import { seedSampleData } from '@/dev/seed/seed-sample-data';
+import { SCREENSHOT_ENVIRONMENT } from '@/dev/servers/environments';
 
 import { saveContactSheet } from './contact-sheet';
 import type { NamedScenario } from './load-scenarios';
@@ -39,7 +40,7 @@ async function runAtWidth(
   onCapture: (name: string, image: Buffer) => void,
 ): Promise<void> {
   const sample = await seedSampleData(adminApp);
-  const page = await openPhonePage(browser, width, (message) =>
+  const page = await openPhonePage(browser, SCREENSHOT_ENVIRONMENT, width, (message) =>
     console.error(`${scenario.name}: page error: ${message}`),
   );
 

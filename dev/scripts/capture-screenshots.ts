@@ -6,10 +6,10 @@ import { launchBrowser } from '@/dev/browser/launch-browser';
 import { loadScenarios } from '@/dev/screenshots/load-scenarios';
 import { runScenario } from '@/dev/screenshots/run-scenario';
 import { createAdminApp } from '@/dev/servers/admin-app';
-import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
+import { SCREENSHOT_ENVIRONMENT } from '@/dev/servers/environments';
 import { ensurePreview } from '@/dev/servers/preview';
 import { runScript, ScriptError } from '@/dev/servers/script';
-import { ensureTestServers } from '@/dev/servers/test-servers';
+import { startTestServers } from '@/dev/servers/test-servers';
 
 const variantsSchema = z.object({
   theme: z.array(z.enum(['light', 'dark'])),
@@ -39,9 +39,9 @@ runScript(async (context) => {
   const scenarios = loadScenarios(selectors);
   const browser = await launchBrowser();
   context.addCleanup(() => browser.close());
-  await ensureTestServers(context);
+  await startTestServers(context, SCREENSHOT_ENVIRONMENT);
   await ensurePreview(context);
-  const adminApp = createAdminApp(TEST_ENVIRONMENT);
+  const adminApp = createAdminApp(SCREENSHOT_ENVIRONMENT);
 
   let exitCode = 0;
   for (const scenario of scenarios) {

@@ -25,6 +25,8 @@ export type Environment = ReturnType<typeof createEnvironment>;
 
 export const DEV_ENVIRONMENT = createEnvironment('dev', 9400);
 export const TEST_ENVIRONMENT = createEnvironment('test', 9500);
+/** Separate, because the Firestore emulator never drops a browser's listeners and so slows down. */
+export const SCREENSHOT_ENVIRONMENT = createEnvironment('screenshots', 9700);
 
 export const PANEL_PORT = 9411;
 export const PREVIEW_PORT = 8081;

@@ -1,13 +1,16 @@
 import type { RunningServer } from './child-process';
 import { startEmulators } from './emulators';
-import { TEST_ENVIRONMENT } from './environments';
+import { TEST_ENVIRONMENT, type Environment } from './environments';
 import { startMailServer } from './mail-server';
 import { isPortListening } from './prerequisites';
 import type { ScriptContext } from './script';
 
-export async function startTestServers(context: ScriptContext): Promise<RunningServer> {
-  const emulators = await startEmulators(context, TEST_ENVIRONMENT);
-  await startMailServer(TEST_ENVIRONMENT);
+export async function startTestServers(
+  context: ScriptContext,
+  environment: Environment = TEST_ENVIRONMENT,
+): Promise<RunningServer> {
+  const emulators = await startEmulators(context, environment);
+  await startMailServer(environment);
   return emulators;
 }
 

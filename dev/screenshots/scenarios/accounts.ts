@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Scenarios } from '@/dev/screenshots/scenario';
-import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
+import { SCREENSHOT_ENVIRONMENT } from '@/dev/servers/environments';
 import { fetchSignInCode } from '@/dev/servers/inbox-client';
 import { getRequired } from '@/domain/collections';
 
@@ -22,7 +22,7 @@ export const scenarios: Scenarios = {
     await fill('6-digit code', '482');
     await capture('sign-in-code');
 
-    await fill('6-digit code', await fetchSignInCode(TEST_ENVIRONMENT, email));
+    await fill('6-digit code', await fetchSignInCode(SCREENSHOT_ENVIRONMENT, email));
     await waitForText('Your name');
     await capture('display-name');
 
