@@ -58,7 +58,7 @@ async function inviteLeader({ page, press }) {
     .getByText(/^[A-Z2-9]{4}.?[A-Z2-9]{4}$/)
     .last()
     .innerText();
-  await press('Done');
+  await press('Back');
   await press('Back');
   return code;
 }

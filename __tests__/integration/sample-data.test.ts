@@ -2,6 +2,7 @@ import { deleteApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { seedSampleData } from '@/dev/seed/seed-sample-data';
+import '@/__tests__/support/admin/retry-canceled-commits';
 import { createAdminApp } from '@/dev/servers/admin-app';
 import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
 import { buildCatalog } from '@/domain/catalog';

@@ -39,3 +39,10 @@ jest.mock('expo-crypto', () => ({
 
 // The Android build requires its native module on import. Tests hand in `TestDatePicker`.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+
+// expo-linking reads the app's scheme from the native manifest.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'trailmark' } },
+}));

@@ -15,13 +15,6 @@ import {
 import { addYouth } from '@/domain/commands/edit-roster';
 import { DAY_MS } from '@/domain/dates';
 
-// A native build embeds the app config, from which expo-linking reads the scheme.
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'trailmark' } },
-}));
-
 const admin = setUpEmulatorTests();
 
 async function renderMembers({ coordinator, sectionId }) {

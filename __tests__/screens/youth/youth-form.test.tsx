@@ -3,13 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton, renderSection } from '@/__tests__/support/render-app';
 import { createTestTroop, setUpEmulatorTests } from '@/__tests__/support/test-troop';
 
-// A native build embeds the app config, from which expo-linking reads the scheme.
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'trailmark' } },
-}));
-
 const admin = setUpEmulatorTests();
 
 async function fillYouth(firstName: string, lastName: string, age: number) {

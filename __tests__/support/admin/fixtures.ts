@@ -14,6 +14,7 @@ import {
 } from '@/domain/invite-code';
 import { createDefaultReminderSetting } from '@/domain/reminders/reminder-setting';
 
+import './retry-canceled-commits';
 import {
   buildRank,
   buildRankChange,
