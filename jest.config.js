@@ -44,6 +44,7 @@ function createNativeProject(displayName, preset) {
       ...sharedOptions.moduleNameMapper,
       // The React Native build of Firestore needs XMLHttpRequest, which Node lacks.
       '^@firebase/firestore$': require.resolve('@firebase/firestore'),
+      '^@firebase/firestore/lite$': require.resolve('@firebase/firestore/lite'),
     },
     transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

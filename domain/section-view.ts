@@ -13,7 +13,7 @@ import { compareCodeUnits, comparePersonNames } from './text';
 import { buildYouthProgress, type YouthHistory, type YouthProgress } from './youth-progress';
 
 /** A section's documents with unsent writes applied. An unchanged list keeps its identity. */
-export interface SectionDocuments {
+interface SectionDocuments {
   section: Section;
   /** The signed-in user's membership. */
   membership: Membership;

@@ -1,7 +1,7 @@
 import { groupBy } from './collections';
 import type { EpochMs, IsoDate } from './documents';
 import type { SectionView } from './section-view';
-import { compareCodeUnits, foldText, getFullName } from './text';
+import { foldText, getFullName } from './text';
 import type { YouthProgress } from './youth-progress';
 
 export const YOUTH_SORTS = ['name', 'age', 'rank'] as const;
@@ -58,15 +58,33 @@ export function listYouthRows(view: SectionView): YouthRow[] {
   });
 }
 
-/** `rows` must be sorted by name: the sort is stable, so ties stay in that order. */
+/** Sorts only the distinct keys, so rows with the same key stay in their order. */
+function sortByKey<Key>(
+  rows: readonly YouthRow[],
+  getKey: (row: YouthRow) => Key,
+  sortKeys: (keys: Key[]) => Key[],
+): YouthRow[] {
+  const rowsByKey = groupBy(rows, getKey);
+  return sortKeys([...rowsByKey.keys()]).flatMap((key) => rowsByKey.get(key) ?? []);
+}
+
+/** `rows` must be sorted by name: ties stay in that order. */
 export function sortYouthRows(rows: readonly YouthRow[], sort: YouthSort): readonly YouthRow[] {
   switch (sort) {
     case 'name':
       return rows;
     case 'age':
-      return [...rows].sort((left, right) => compareCodeUnits(right.birthDate, left.birthDate));
+      return sortByKey(
+        rows,
+        (row) => row.birthDate,
+        (dates) => dates.sort().reverse(),
+      );
     case 'rank':
-      return [...rows].sort((left, right) => left.rankOrder - right.rankOrder);
+      return sortByKey(
+        rows,
+        (row) => row.rankOrder,
+        (orders) => orders.sort((left, right) => left - right),
+      );
   }
 }
 

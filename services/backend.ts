@@ -45,6 +45,8 @@ export interface RemoteDatabase {
    * before any listener delivers a document of `writes`. Rejects on an error that a retry may fix.
    */
   commit: (writes: readonly DocumentWrite[]) => Promise<CommitResult>;
+  /** The most writes to pass to one `commit`. */
+  maxBatchSize: number;
   /** Delivers the changed documents of an incremental collection, and all documents of any other. */
   listenToCollection: (
     request: CollectionRequest,
@@ -55,7 +57,7 @@ export interface RemoteDatabase {
     sectionId: string,
     observer: SnapshotObserver<ProgressRevision>,
   ) => Unsubscribe;
-  /** Delivers up to `revisionPageSize` revisions, ordered by youth id and then by id. */
+  /** Delivers up to `revisionPageSize` revisions, by youth id and then id. It does not follow changes. */
   listenToRevisionPage: (
     request: RevisionPageRequest,
     observer: SnapshotObserver<ProgressRevision>,

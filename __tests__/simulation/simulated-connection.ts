@@ -39,8 +39,9 @@ function compareRevisionKeys(left, right): number {
  * reconnection, hides documents with pending writes, and answers all listeners at once.
  */
 export class SimulatedConnection implements RemoteDatabase {
+  /** Both are small, so that a short schedule fills them. */
   readonly revisionPageSize = 4;
-  deliveredDocumentCount = 0;
+  readonly maxBatchSize = 4;
 
   private readonly listeners = new Set<Listener>();
   private readonly commits: { writes: DocumentWrite[]; resolve: (result: CommitResult) => void }[] =
@@ -200,7 +201,6 @@ export class SimulatedConnection implements RemoteDatabase {
     const isChanged = changedDocuments.length > 0 || documents.length !== deliveredDocuments.size;
     if (!isChanged && !listener.needsSnapshot) return;
     Object.assign(listener, { deliveredDocuments: new Set(documents), needsSnapshot: false });
-    this.deliveredDocumentCount += changedDocuments.length;
     observer.onSnapshot(deliversChangesOnly ? changedDocuments : documents);
   }
 }

@@ -25,6 +25,7 @@ export type Environment = ReturnType<typeof createEnvironment>;
 
 export const DEV_ENVIRONMENT = createEnvironment('dev', 9400);
 export const TEST_ENVIRONMENT = createEnvironment('test', 9500);
+export const BENCH_ENVIRONMENT = createEnvironment('bench', 9600);
 /** Separate, because the Firestore emulator never drops a browser's listeners and so slows down. */
 export const SCREENSHOT_ENVIRONMENT = createEnvironment('screenshots', 9700);
 

@@ -9,6 +9,7 @@ import {
   type Persistence,
 } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import {
   connectFunctionsEmulator,
   FunctionsError,
@@ -87,8 +88,12 @@ export function createFirebaseBackend({
     openDatabase(userId) {
       // After `terminate`, `getFirestore` returns a new instance with an empty memory cache.
       const firestore = getFirestore(app);
-      if (emulators) connectFirestoreEmulator(firestore, emulators.host, emulators.firestorePort);
-      return createFirestoreDatabase(firestore, auth, userId);
+      const liteFirestore = lite.getFirestore(app);
+      if (emulators) {
+        connectFirestoreEmulator(firestore, emulators.host, emulators.firestorePort);
+        lite.connectFirestoreEmulator(liteFirestore, emulators.host, emulators.firestorePort);
+      }
+      return createFirestoreDatabase(firestore, liteFirestore, auth, userId);
     },
   };
 }

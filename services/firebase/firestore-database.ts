@@ -6,7 +6,9 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  limit,
   maximum,
+  orderBy,
   query,
   runTransaction,
   serverTimestamp,
@@ -15,19 +17,19 @@ import {
   writeBatch,
   type Firestore,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import { createDefaultReminderSetting } from '@/domain/reminders/reminder-setting';
 import { isIncrementalCollection } from '@/domain/sync-collections';
 import type { DocumentWrite } from '@/domain/writes';
 import type { RemoteDatabase } from '@/services/backend';
+import { Emitter } from '@/services/emitter';
 
 import { listenToChanges, listenToDocument, listenToQuery } from './firestore-listeners';
-import {
-  createLatestRevisionQuery,
-  createRevisionPageQuery,
-  REVISION_PAGE_SIZE,
-} from './revision-queries';
+import { listenToRevisionPage, REVISION_PAGE_SIZE } from './revision-pages';
 import { listenToSectionCollection } from './section-listeners';
+
+const MAX_BATCH_SIZE = 100;
 
 /** Errors that the same write would get again. */
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
@@ -57,11 +59,13 @@ function commitBatch(firestore: Firestore, userId: string, writes: readonly Docu
 
 export function createFirestoreDatabase(
   firestore: Firestore,
+  liteFirestore: lite.Firestore,
   auth: Auth,
   userId: string,
 ): RemoteDatabase {
   // Two `enableNetwork` calls in a row open the write stream twice, which breaks the SDK for good.
   const restartMutex = new Mutex();
+  const restarts = new Emitter<void>();
   const queryByField = (path: string, field: string, value: string) =>
     query(collection(firestore, path), where(field, '==', value));
 
@@ -77,12 +81,15 @@ export function createFirestoreDatabase(
         throw error;
       }
     },
+    maxBatchSize: MAX_BATCH_SIZE,
     listenToCollection: (request, observer) =>
       listenToSectionCollection(firestore, request, observer),
-    listenToLatestRevision: (sectionId, observer) =>
-      listenToQuery(createLatestRevisionQuery(firestore, sectionId), observer),
+    listenToLatestRevision: (sectionId, observer) => {
+      const revisions = collection(firestore, 'sections', sectionId, 'progressRecords');
+      return listenToQuery(query(revisions, orderBy('syncedAt', 'desc'), limit(1)), observer);
+    },
     listenToRevisionPage: (request, observer) =>
-      listenToQuery(createRevisionPageQuery(firestore, request), observer),
+      listenToRevisionPage(liteFirestore, restarts, request, observer),
     revisionPageSize: REVISION_PAGE_SIZE,
     listenToOwnMemberships: (observer) =>
       listenToQuery(queryByField('memberships', 'userId', userId), observer),
@@ -105,9 +112,12 @@ export function createFirestoreDatabase(
       ),
     restartConnection: () =>
       restartMutex.runExclusive(async () => {
+        restarts.emit();
         await disableNetwork(firestore);
         await enableNetwork(firestore);
       }),
-    close: () => terminate(firestore),
+    async close() {
+      await Promise.all([terminate(firestore), lite.terminate(liteFirestore)]);
+    },
   };
 }

@@ -9,7 +9,8 @@ import { Mutex } from 'async-mutex';
 
 import type { Unsubscribe } from '@/services/emitter';
 import { FORMAT_VERSION } from '@/services/storage/format-version';
-import type { LocalStore, StoreEvent } from '@/services/storage/local-store';
+import type { LocalStore } from '@/services/storage/local-store';
+import type { StoreEvent } from '@/services/storage/user-data';
 import { Timer } from '@/services/sync/timer';
 
 import { ACCOUNT_QUERY_KEY, getSectionQueryKey } from './store-queries';

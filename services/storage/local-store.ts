@@ -11,16 +11,14 @@ import { getUserDataKey } from './storage-keys';
 import { SyncStore } from './sync-store';
 import { UserData, type StoreEvent } from './user-data';
 
-export type { StoreEvent };
-
-export interface LocalStoreOptions {
+interface LocalStoreOptions {
   storage: KeyValueStorage;
   userId: string;
   getNow: () => EpochMs;
   createId: () => string;
 }
 
-export interface SectionState {
+interface SectionState {
   /** Null until the first download is complete. */
   view: SectionView | null;
   /** From 0 to 1. */

@@ -25,7 +25,6 @@ interface PullContext {
   onPageStored: () => void;
 }
 
-/** Unlike a one-time read, a listener waits through an outage or a restart of the connection. */
 function readFirstSnapshot(
   listen: (observer: SnapshotObserver<ProgressRevision>) => Unsubscribe,
   signal: AbortSignal,

@@ -1,6 +1,6 @@
 import type { Mutex } from 'async-mutex';
 
-import type { Membership, UserProfile } from '@/domain/documents';
+import type { CollectionName, Membership, UserProfile } from '@/domain/documents';
 import { SYNCED_COLLECTIONS } from '@/domain/sync-collections';
 import type { RemoteDatabase } from '@/services/backend';
 import type { LocalStore } from '@/services/storage/local-store';
@@ -11,17 +11,24 @@ import { Subscription, type Listener, type SubscriptionHandle } from './subscrip
 export interface PullerOptions {
   store: LocalStore;
   database: RemoteDatabase;
-  storeProfile: (profile: Pick<UserProfile, 'displayName'>) => Promise<void>;
+  /** Receives undefined when the server has no profile. */
+  storeProfile: (profile: Pick<UserProfile, 'displayName'> | undefined) => Promise<void>;
   serverEventQueue: Mutex;
   onStatusChanged: () => void;
   onPageStored: () => void;
+  isPaused: (sectionId: string, collection: CollectionName) => boolean;
+}
+
+interface SectionSubscription {
+  subscription: SubscriptionHandle;
+  isPaused: () => boolean;
 }
 
 /** Keeps one listener on each collection of each section that the user belongs to. */
 export class Puller {
   private readonly membershipSubscription: SubscriptionHandle;
   private readonly profileSubscription: SubscriptionHandle;
-  private readonly subscriptionsByEnrollment = new Map<string, SubscriptionHandle[]>();
+  private readonly subscriptionsByEnrollment = new Map<string, SectionSubscription[]>();
 
   constructor(private readonly options: PullerOptions) {
     const { store, database, storeProfile } = options;
@@ -31,11 +38,11 @@ export class Puller {
     });
     this.profileSubscription = this.createSubscription<Pick<UserProfile, 'displayName'>>({
       listen: database.listenToProfile,
-      storeSnapshot: async ([profile]) => profile && storeProfile(profile),
+      storeSnapshot: ([profile]) => storeProfile(profile),
     });
   }
 
-  /** Matches the listeners to the stored memberships, and restarts those that have failed. */
+  /** Matches the listeners to the stored memberships and `isPaused`, and restarts those that have failed. */
   start(): void {
     const membershipByEnrollment = new Map(
       this.options.store
@@ -44,14 +51,19 @@ export class Puller {
     );
     for (const [enrollment, subscriptions] of this.subscriptionsByEnrollment) {
       if (membershipByEnrollment.has(enrollment)) continue;
-      for (const subscription of subscriptions) subscription.stop();
+      for (const { subscription } of subscriptions) subscription.stop();
       this.subscriptionsByEnrollment.delete(enrollment);
     }
     for (const [enrollment, membership] of membershipByEnrollment) {
       if (this.subscriptionsByEnrollment.has(enrollment)) continue;
       this.subscriptionsByEnrollment.set(enrollment, this.createSectionSubscriptions(membership));
     }
-    for (const subscription of this.listSubscriptions()) subscription.start();
+    this.membershipSubscription.start();
+    this.profileSubscription.start();
+    for (const { subscription, isPaused } of this.listSectionSubscriptions()) {
+      if (isPaused()) subscription.stop();
+      else subscription.start();
+    }
   }
 
   stop(): void {
@@ -71,17 +83,22 @@ export class Puller {
     return this.listSubscriptions().every(({ status }) => status === 'current');
   }
 
+  private listSectionSubscriptions(): SectionSubscription[] {
+    return [...this.subscriptionsByEnrollment.values()].flat();
+  }
+
   private listSubscriptions(): SubscriptionHandle[] {
-    const sectionSubscriptions = [...this.subscriptionsByEnrollment.values()].flat();
+    const sectionSubscriptions = this.listSectionSubscriptions().map((item) => item.subscription);
     return [this.membershipSubscription, this.profileSubscription, ...sectionSubscriptions];
   }
 
-  private createSectionSubscriptions(membership: Membership): SubscriptionHandle[] {
-    const { store, database, onPageStored } = this.options;
+  private createSectionSubscriptions(membership: Membership): SectionSubscription[] {
+    const { store, database, onPageStored, isPaused } = this.options;
     const context = { store: store.syncStore, database, membership, onPageStored };
-    return SYNCED_COLLECTIONS.map((collection) =>
-      this.createSubscription(createCollectionListener(context, collection)),
-    );
+    return SYNCED_COLLECTIONS.map((collection) => ({
+      subscription: this.createSubscription(createCollectionListener(context, collection)),
+      isPaused: () => isPaused(membership.sectionId, collection),
+    }));
   }
 
   private createSubscription<Document>(listener: Listener<Document>): SubscriptionHandle {

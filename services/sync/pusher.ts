@@ -1,10 +1,9 @@
 import type { Mutex } from 'async-mutex';
 
+import type { CollectionName } from '@/domain/documents';
 import type { OutboxEntry } from '@/domain/writes';
 import type { RemoteDatabase } from '@/services/backend';
 import type { LocalStore } from '@/services/storage/local-store';
-
-const MAX_BATCH_SIZE = 100;
 
 interface PusherOptions {
   store: LocalStore;
@@ -12,6 +11,8 @@ interface PusherOptions {
   serverEventQueue: Mutex;
   /** Called after each reply from the server has been stored. */
   onProgress: () => void;
+  /** Called when the result of `hasBacklog` may have changed. */
+  onBacklogChanged: () => void;
 }
 
 function isPending({ state }: OutboxEntry): boolean {
@@ -21,11 +22,17 @@ function isPending({ state }: OutboxEntry): boolean {
 /** Sends the pending outbox entries in order, with one batch in flight per section. */
 export class Pusher {
   private readonly activeSectionIds = new Set<string>();
+  private readonly backlogBySectionId = new Map<string, Set<CollectionName>>();
 
   constructor(private readonly options: PusherOptions) {}
 
   hasPendingEntries(): boolean {
     return this.options.store.listOutboxEntries().some(isPending);
+  }
+
+  /** Returns whether the push in progress has sent a full batch that writes to `collection`. */
+  hasBacklog(sectionId: string, collection: CollectionName): boolean {
+    return this.backlogBySectionId.get(sectionId)?.has(collection) ?? false;
   }
 
   /** Starts to push each section that has pending entries and no batch in flight. */
@@ -43,6 +50,7 @@ export class Pusher {
     try {
       let batch = this.getNextBatch(sectionId);
       while (batch.length > 0) {
+        if (batch.length === this.options.database.maxBatchSize) this.addBacklog(sectionId, batch);
         await this.pushBatch(sectionId, batch);
         batch = this.getNextBatch(sectionId);
       }
@@ -50,14 +58,22 @@ export class Pusher {
       // The entries stay pending, and the sync engine's retry timer calls `start`.
     } finally {
       this.activeSectionIds.delete(sectionId);
+      if (this.backlogBySectionId.delete(sectionId)) this.options.onBacklogChanged();
     }
+  }
+
+  private addBacklog(sectionId: string, batch: readonly OutboxEntry[]): void {
+    const collections = this.backlogBySectionId.get(sectionId) ?? new Set();
+    for (const { write } of batch) collections.add(write.collection);
+    this.backlogBySectionId.set(sectionId, collections);
+    this.options.onBacklogChanged();
   }
 
   private getNextBatch(sectionId: string): OutboxEntry[] {
     return this.options.store
       .listOutboxEntries()
       .filter((entry) => isPending(entry) && entry.write.sectionId === sectionId)
-      .slice(0, MAX_BATCH_SIZE);
+      .slice(0, this.options.database.maxBatchSize);
   }
 
   /** The server refuses a batch as a whole, so a refused batch is sent again one entry at a time. */

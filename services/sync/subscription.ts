@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { SnapshotObserver } from '@/services/backend';
 import type { Unsubscribe } from '@/services/emitter';
 
-export type SubscriptionStatus = 'stopped' | 'waiting' | 'current' | 'failed';
+type SubscriptionStatus = 'stopped' | 'waiting' | 'current' | 'failed';
 
 export interface Listener<Document> {
   /** `signal` is aborted when the subscription stops or fails. */

@@ -24,7 +24,7 @@ export interface SyncStatus {
   lastSyncedAt: EpochMs | null;
 }
 
-export type SyncResult = 'synced' | 'offline' | 'unfinished';
+type SyncResult = 'synced' | 'offline' | 'unfinished';
 
 interface SyncEngineOptions extends Pick<PullerOptions, 'storeProfile'> {
   store: LocalStore;
@@ -52,7 +52,13 @@ export class SyncEngine {
     // before an edit could replace the confirmed copy of that edit.
     const serverEventQueue = new Mutex();
     const onProgress = () => this.handleProgress();
-    this.pusher = new Pusher({ store, database, serverEventQueue, onProgress });
+    this.pusher = new Pusher({
+      store,
+      database,
+      serverEventQueue,
+      onProgress,
+      onBacklogChanged: () => this.updateListeners(),
+    });
     this.puller = new Puller({
       store,
       database,
@@ -60,6 +66,9 @@ export class SyncEngine {
       serverEventQueue,
       onStatusChanged: () => this.updateStatus(),
       onPageStored: onProgress,
+      // The SDK scans a listener's whole result for each write that it receives back, which makes
+      // a large push quadratic. Afterwards, the listener receives them all in one snapshot.
+      isPaused: (sectionId, collection) => this.pusher.hasBacklog(sectionId, collection),
     });
     this.offlineTimer.start(CONNECT_TIMEOUT_MS);
   }
@@ -70,7 +79,7 @@ export class SyncEngine {
     const { store } = this.options;
     this.storeSubscriptions = [
       store.events.subscribe(({ type }) => {
-        if (type === 'memberships_changed') this.puller.start();
+        if (type === 'memberships_changed') this.updateListeners();
       }),
       store.entriesQueued.subscribe(() => {
         this.pusher.start();
@@ -117,9 +126,13 @@ export class SyncEngine {
     return this.puller.isCurrent() && !this.pusher.hasPendingEntries();
   }
 
+  private updateListeners(): void {
+    if (this.isRunning()) this.puller.start();
+  }
+
   private resume(): void {
-    this.puller.start();
     this.pusher.start();
+    this.puller.start();
     this.updateStatus();
   }
 

@@ -12,7 +12,7 @@ import { addYouth, editYouth } from '@/domain/commands/edit-roster';
 import { recordProgress } from '@/domain/commands/record-progress';
 import { DAY_MS } from '@/domain/dates';
 import { getRecord } from '@/domain/youth-progress';
-import { REVISION_PAGE_SIZE } from '@/services/firebase/revision-queries';
+import { REVISION_PAGE_SIZE } from '@/services/firebase/revision-pages';
 
 const admin = setUpEmulatorTests();
 
