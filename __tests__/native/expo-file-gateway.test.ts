@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -132,10 +133,19 @@ test('a failed share leaves no file', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-test('deleteTemporaryFiles deletes what an earlier run left, and nothing else', async () => {
+test('a directory that cannot be deleted does not stop the deletion of the others', () => {
+  createCachedFile('Reports/1/a.csv', 'content');
+  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('Deletion failed');
+  });
+  createExpoFileGateway().deleteTemporaryFiles();
+  expect(mockFiles.size).toBe(0);
+});
+
+test('deleteTemporaryFiles deletes what an earlier run left, and nothing else', () => {
   for (const path of ['DocumentPicker/1.csv', 'Print/1.pdf', 'Reports/1/a.csv', 'Fonts/a.ttf']) {
     createCachedFile(path, 'content');
   }
-  await createExpoFileGateway().deleteTemporaryFiles();
+  createExpoFileGateway().deleteTemporaryFiles();
   expect([...mockFiles.keys()]).toEqual(['cache/Fonts/a.ttf']);
 });

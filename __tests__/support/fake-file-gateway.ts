@@ -12,5 +12,8 @@ export class FakeFileGateway implements FileGateway {
   sharePdf = async (report: HtmlReport) => void this.sharedPdfs.push(report);
   shareCsv = async (report: CsvReport) => void this.sharedCsvs.push(report);
   shareText = async (text: string) => void this.sharedTexts.push(text);
-  deleteTemporaryFiles = async () => {};
+  deleteTemporaryFiles = () => {
+    this.sharedPdfs.length = 0;
+    this.sharedCsvs.length = 0;
+  };
 }

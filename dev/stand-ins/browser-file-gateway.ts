@@ -27,5 +27,5 @@ export const browserFileGateway: FileGateway = {
     window.prompt('A phone would open its share sheet with this text:', text);
     return Promise.resolve();
   },
-  deleteTemporaryFiles: () => Promise.resolve(),
+  deleteTemporaryFiles: () => {},
 };

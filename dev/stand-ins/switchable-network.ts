@@ -43,6 +43,14 @@ function decorateDatabase(database: RemoteDatabase, signalSwitch: SignalSwitch):
       listenWhileOnline(signalSwitch, observer, () =>
         database.listenToCollection(request, observer),
       ),
+    listenToLatestRevision: (sectionId, observer) =>
+      listenWhileOnline(signalSwitch, observer, () =>
+        database.listenToLatestRevision(sectionId, observer),
+      ),
+    listenToRevisionPage: (request, observer) =>
+      listenWhileOnline(signalSwitch, observer, () =>
+        database.listenToRevisionPage(request, observer),
+      ),
     listenToOwnMemberships: (observer) =>
       listenWhileOnline(signalSwitch, observer, database.listenToOwnMemberships),
     listenToProfile: (observer) =>

@@ -111,7 +111,7 @@ export class Account {
     const [storedUser] = await Promise.all([storage.getItem(USER_KEY), this.preferences.load()]);
     const { data: user } = storedUserSchema.safeParse(parseStoredValue(storedUser));
     if (user) {
-      await files.deleteTemporaryFiles();
+      files.deleteTemporaryFiles();
       await this.openSession(user);
     } else {
       // Completes a sign-out that was interrupted.
@@ -124,7 +124,11 @@ export class Account {
     const session: Session = await Session.open({
       dependencies: this.dependencies,
       userId: user.id,
-      storeProfile: ({ displayName }) => this.storeDisplayName(user.id, displayName),
+      // Only account deletion removes a profile, while the ID token stays valid for up to an hour.
+      storeProfile: (profile) =>
+        profile
+          ? this.storeDisplayName(user.id, profile.displayName)
+          : this.endSession(session, { hasExpired: false }),
       onExpired: () => void this.endSession(session, { hasExpired: true }),
     });
     this.setState({ status: 'signed_in', user, session });
@@ -168,6 +172,6 @@ export class Account {
     await removeByPrefix(storage, DATA_PREFIX);
     // A failure must not block the sign-in screen. The next launch or sign-in cancels what remains.
     await notifier.clear().catch(() => {});
-    await files.deleteTemporaryFiles();
+    files.deleteTemporaryFiles();
   }
 }

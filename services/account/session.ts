@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/dates';
-import type { EpochMs, UserProfile } from '@/domain/documents';
+import type { EpochMs } from '@/domain/documents';
 import type { RemoteDatabase } from '@/services/backend';
 import type { Dependencies } from '@/services/dependencies';
 import type { Unsubscribe } from '@/services/emitter';
@@ -8,14 +8,14 @@ import { ReminderService } from '@/services/notifications/reminder-service';
 import { QueryCache } from '@/services/queries/query-cache';
 import { createStoreQueries } from '@/services/queries/store-queries';
 import { LocalStore } from '@/services/storage/local-store';
+import type { PullerOptions } from '@/services/sync/puller';
 import { SyncEngine } from '@/services/sync/sync-engine';
 
 const LAST_SYNCED_AT_NAME = 'lastSyncedAt';
 
-interface SessionOptions {
+interface SessionOptions extends Pick<PullerOptions, 'storeProfile'> {
   dependencies: Dependencies;
   userId: string;
-  storeProfile: (profile: Pick<UserProfile, 'displayName'>) => Promise<void>;
   /** Called when Firebase no longer has this user signed in. */
   onExpired: () => void;
 }
@@ -36,7 +36,7 @@ export class Session {
     deliveryLog: DeliveryLog,
     private storedLastSyncedAt: EpochMs | null,
   ) {
-    const { backend, getNow, onNetworkChange, onForeground } = dependencies;
+    const { backend, files, getNow, onNetworkChange, onForeground } = dependencies;
     this.queries = createStoreQueries(store);
     this.database = backend.openDatabase(userId);
     this.sync = new SyncEngine({
@@ -60,6 +60,10 @@ export class Session {
       ),
       onNetworkChange((isConnected) => this.sync.handleNetworkChange(isConnected)),
       onForeground(() => this.sync.reconnect()),
+      store.events.subscribe(({ type }) => {
+        // A report that was shared on Android is still in the cache.
+        if (type === 'section_purged') files.deleteTemporaryFiles();
+      }),
       this.sync.status.subscribe(({ lastSyncedAt }) => this.storeLastSyncedAt(lastSyncedAt)),
     ];
   }

@@ -21,7 +21,11 @@ const PDF_OPTIONS = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 const CSV_OPTIONS = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 
 function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+  try {
+    if (entry.exists) entry.delete();
+  } catch {
+    // A file that remains must not fail a launch, an import or a share. The next launch deletes it.
+  }
 }
 
 function deleteCacheDirectory(name: string): void {
@@ -93,7 +97,6 @@ export function createExpoFileGateway(): FileGateway {
     shareText: async (message) => {
       await Share.share({ message });
     },
-    deleteTemporaryFiles: () =>
-      Promise.resolve().then(() => Object.values(DIRECTORY_NAMES).forEach(deleteCacheDirectory)),
+    deleteTemporaryFiles: () => Object.values(DIRECTORY_NAMES).forEach(deleteCacheDirectory),
   };
 }

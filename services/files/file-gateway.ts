@@ -14,5 +14,5 @@ export interface FileGateway {
   shareCsv: (report: CsvReport) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   /** Deletes every file that the other methods created, including those of earlier runs. */
-  deleteTemporaryFiles: () => Promise<void>;
+  deleteTemporaryFiles: () => void;
 }

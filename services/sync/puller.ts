@@ -96,13 +96,27 @@ export class Puller {
     const { store, database, onPageStored, isPaused } = this.options;
     const context = { store: store.syncStore, database, membership, onPageStored };
     return SYNCED_COLLECTIONS.map((collection) => ({
-      subscription: this.createSubscription(createCollectionListener(context, collection)),
+      subscription: this.createSubscription(createCollectionListener(context, collection), () =>
+        this.reloadMemberships(),
+      ),
       isPaused: () => isPaused(membership.sectionId, collection),
     }));
   }
 
-  private createSubscription<Document>(listener: Listener<Document>): SubscriptionHandle {
-    const { onStatusChanged, serverEventQueue } = this.options;
-    return new Subscription({ ...listener, onStatusChanged }, serverEventQueue);
+  /** A removal can end a section's listener without a snapshot of the changed membership. */
+  private reloadMemberships(): void {
+    this.membershipSubscription.stop();
+    this.membershipSubscription.start();
+  }
+
+  private createSubscription<Document>(
+    listener: Listener<Document>,
+    onFailed?: () => void,
+  ): SubscriptionHandle {
+    const onStatusChanged = (status: SubscriptionHandle['status']) => {
+      if (status === 'failed') onFailed?.();
+      this.options.onStatusChanged();
+    };
+    return new Subscription({ ...listener, onStatusChanged }, this.options.serverEventQueue);
   }
 }
