@@ -29,7 +29,10 @@ runScript(async () => {
       writeCount += await runSchedule(seed);
     } catch (error) {
       failureCount += 1;
-      console.error(`Seed ${seed} failed:`, scheduleCount === 1 ? error : error.message);
+      console.error(
+        `Seed ${seed} failed:`,
+        scheduleCount === 1 ? error : error.message.split('\n')[0],
+      );
     }
     if (index % REPORT_INTERVAL === 0 || index === scheduleCount) {
       console.log(`${index} schedules, ${writeCount} confirmed writes, ${failureCount} failed`);

@@ -1,3 +1,4 @@
+import { FakeFileGateway } from '@/__tests__/support/fake-file-gateway';
 import { FakePushGateway } from '@/dev/stand-ins/fake-push-gateway';
 import { MemoryNotifier } from '@/dev/stand-ins/memory-notifier';
 import type { Command } from '@/domain/commands/command';
@@ -45,6 +46,7 @@ export class SimulatedDevice {
           return () => clearTimeout(timer);
         },
       },
+      files: new FakeFileGateway(),
       notifier: new MemoryNotifier(),
       createPushReceiver: () => new FakePushGateway(),
       getNow: () => clock.now + this.clockOffsetMs,
