@@ -209,7 +209,7 @@ describe('a first download', () => {
     'finishes after a reconnection on a link where a page takes minutes',
     async (world) => {
       await startFirstDownload(world, 40_000);
-      await sleep(MINUTE_MS);
+      await sleep(5 * MINUTE_MS);
 
       world.samPhone.session.sync.reconnect();
       await sleep(DAY_MS);
