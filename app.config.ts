@@ -81,7 +81,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: PRIMARY_COLOR }],
     'expo-background-task',
-    'expo-localization',
+    // The text is English, and the grid and trail are drawn from left to right.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ['./plugins/with-async-storage-size', { sizeInMegabytes: 256 }],
     './plugins/with-data-extraction-rules',

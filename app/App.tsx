@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RecoveryScreen } from '@/components/shell/recovery-screen';
-import { SystemAppearance } from '@/components/shell/system-appearance';
+import { SystemAppearance, type SetNativeColorScheme } from '@/components/shell/system-appearance';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { NativeDatePicker } from '@/components/ui/native-date-picker';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -26,15 +26,20 @@ void SplashScreen.preventAutoHideAsync();
 interface AppProps {
   services: AppServices;
   datePicker?: DatePickerComponent;
+  setNativeColorScheme?: SetNativeColorScheme;
 }
 
-export function App({ services, datePicker = NativeDatePicker }: AppProps) {
+export function App({
+  services,
+  datePicker = NativeDatePicker,
+  setNativeColorScheme = () => {},
+}: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <DatePickerProvider component={datePicker}>
-            <AppContent />
+            <AppContent setNativeColorScheme={setNativeColorScheme} />
           </DatePickerProvider>
         </ServicesContext>
       </SafeAreaProvider>
@@ -42,7 +47,7 @@ export function App({ services, datePicker = NativeDatePicker }: AppProps) {
   );
 }
 
-function AppContent() {
+function AppContent({ setNativeColorScheme }: { setNativeColorScheme: SetNativeColorScheme }) {
   const { account } = useServices();
   const { status } = useAccountState();
   const areFontsReady = useAppFonts();
@@ -58,7 +63,7 @@ function AppContent() {
   if (!areFontsReady) return null;
   return (
     <ThemeProvider preference={themePreference}>
-      <SystemAppearance />
+      <SystemAppearance preference={themePreference} setNativeColorScheme={setNativeColorScheme} />
       <ToastProvider>
         <DialogProvider>
           {/* Restarts on the section picker, in case the last section caused the error. */}

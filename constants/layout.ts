@@ -34,6 +34,7 @@ export const SIZE = {
 
 export const DURATION_MS = {
   transition: 200,
+  doubleTap: 350,
   confetti: 1800,
   toast: 4000,
   longToast: 8000,

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
 
 export interface ConfirmOptions {
   title: string;
@@ -8,13 +8,19 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-export interface DialogRequest extends ConfirmOptions {
+interface DialogRequest extends ConfirmOptions {
+  /** Identifies the component that asked. */
+  ownerId: string;
   settle: (isConfirmed: boolean) => void;
 }
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+interface DialogActions {
+  openDialog: (ownerId: string, options: ConfirmOptions) => Promise<boolean>;
+  cancelDialog: (ownerId: string) => void;
+}
 
-export const ConfirmContext = createContext<Confirm | null>(null);
+export const DialogActionsContext = createContext<DialogActions | null>(null);
+
 export const DialogRequestContext = createContext<DialogRequest | null>(null);
 
 /** Holds one dialog at a time. A new request cancels the open one, so a double tap acts once. */
@@ -22,26 +28,32 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<DialogRequest | null>(null);
   const latestRequest = useRef<DialogRequest | null>(null);
 
-  const confirm = useCallback<Confirm>(
-    (options) =>
-      new Promise((resolve) => {
-        latestRequest.current?.settle(false);
-        const newRequest: DialogRequest = {
-          ...options,
-          settle: (isConfirmed) => {
-            setRequest((current) => (current === newRequest ? null : current));
-            resolve(isConfirmed);
-          },
-        };
-        latestRequest.current = newRequest;
-        setRequest(newRequest);
-      }),
+  const actions = useMemo<DialogActions>(
+    () => ({
+      openDialog: (ownerId, options) =>
+        new Promise((resolve) => {
+          latestRequest.current?.settle(false);
+          const newRequest: DialogRequest = {
+            ...options,
+            ownerId,
+            settle: (isConfirmed) => {
+              setRequest((current) => (current === newRequest ? null : current));
+              resolve(isConfirmed);
+            },
+          };
+          latestRequest.current = newRequest;
+          setRequest(newRequest);
+        }),
+      cancelDialog: (ownerId) => {
+        if (latestRequest.current?.ownerId === ownerId) latestRequest.current.settle(false);
+      },
+    }),
     [],
   );
 
   return (
-    <ConfirmContext value={confirm}>
+    <DialogActionsContext value={actions}>
       <DialogRequestContext value={request}>{children}</DialogRequestContext>
-    </ConfirmContext>
+    </DialogActionsContext>
   );
 }

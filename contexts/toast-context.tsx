@@ -13,6 +13,8 @@ export interface Toast extends ToastOptions {
 interface ToastActions {
   showToast: (options: ToastOptions) => void;
   dismissToast: (toastId: number) => void;
+  /** Dismisses the current toast if it offers an action. */
+  dismissActionToast: () => void;
   /** Makes `hostId` the host that renders toasts, until the returned function is called. */
   registerHost: (hostId: string) => () => void;
 }
@@ -38,6 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     () => ({
       showToast: (options) => setToast({ ...options, id: nextToastId.current++ }),
       dismissToast: (toastId) => setToast((current) => (current?.id === toastId ? null : current)),
+      dismissActionToast: () => setToast((current) => (current?.action ? null : current)),
       registerHost: (hostId) => {
         setHostIds((ids) => [...ids, hostId]);
         return () => setHostIds((ids) => ids.filter((id) => id !== hostId));

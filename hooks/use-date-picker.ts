@@ -1,13 +1,14 @@
-import { createElement, useContext, useState } from 'react';
+import { createElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DatePickerContext, type DatePickerProps } from '@/contexts/date-picker-context';
 
+import { useRequiredContext } from './use-required-context';
+
 /** Returns `openPicker` and the `picker` element, which the caller must render. */
 export function useDatePicker({ onConfirm, ...pickerProps }: Omit<DatePickerProps, 'onCancel'>) {
-  const component = useContext(DatePickerContext);
+  const component = useRequiredContext(DatePickerContext, 'DatePickerContext');
   const [isOpen, setIsOpen] = useState(false);
-  if (!component) throw new Error('useDatePicker requires a DatePickerProvider ancestor.');
 
   const openPicker = () => {
     Keyboard.dismiss();

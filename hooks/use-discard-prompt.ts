@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useConfirm } from './use-confirm';
 
 /** Returns a function that resolves true if the user agrees to lose what they entered. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const confirm = useConfirm();
   return useCallback(
     () =>
@@ -36,4 +36,13 @@ export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
   return useCallback(() => {
     isLeavingAllowed.current = true;
   }, []);
+}
+
+/** The same question for a sheet: returns a function that calls `onClose` unless the user declines. */
+export function useGuardedClose(hasUnsavedInput: boolean, onClose: () => void): () => void {
+  const confirmDiscard = useConfirmDiscard();
+  return () => {
+    if (!hasUnsavedInput) onClose();
+    else void confirmDiscard().then((isConfirmed) => isConfirmed && onClose());
+  };
 }

@@ -13,7 +13,7 @@ import { useSave } from './use-save';
 import { useSection } from './use-section';
 import { useToday } from './use-today';
 
-export type GroupChange = Required<RecordChange>;
+type GroupChange = Required<RecordChange>;
 
 interface GroupSaveOptions {
   targets: readonly RecordTarget[];

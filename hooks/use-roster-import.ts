@@ -25,7 +25,7 @@ export interface TableState {
   openedStep?: OpenedStep;
 }
 
-export type ImportState =
+type ImportState =
   | { stage: 'source' }
   | { stage: 'paste' }
   | { stage: 'sheet'; tables: readonly RosterTable[] }

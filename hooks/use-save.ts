@@ -10,7 +10,7 @@ import { useMembership } from './use-section';
 import { useSession } from './use-session';
 import { useToast } from './use-toast';
 
-export interface SaveOptions {
+interface SaveOptions {
   /** Confirms the save with haptics and a toast, if it wrote anything. */
   message?: string | ((writes: readonly DocumentWrite[]) => string);
   /** Adds Undo to the toast. `true` undoes the saved records and rank changes. */

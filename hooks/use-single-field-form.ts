@@ -16,7 +16,7 @@ interface SingleFieldFormOptions {
 
 /** A form of one text field. Spread `fieldProps` onto a `TextField`. */
 export function useSingleFieldForm({ schema, initialText = '', onSubmit }: SingleFieldFormOptions) {
-  const { control, handleSubmit, setError, reset } = useForm({
+  const { control, handleSubmit, setError, setFocus, reset } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     values: { text: initialText },
   });
@@ -33,6 +33,7 @@ export function useSingleFieldForm({ schema, initialText = '', onSubmit }: Singl
   return {
     submit,
     reset: () => reset(),
+    focus: () => setFocus('text'),
     isSubmitting: isRunning,
     isDirty: fieldState.isDirty,
     fieldProps: {

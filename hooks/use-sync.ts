@@ -30,6 +30,11 @@ export function useUnsentCounts(sectionId?: string): UnsentCounts {
   );
 }
 
+/** Counts the failed and unreadable changes of all sections, including those the user has left. */
+export function useNotSentCount(): number {
+  return useUnsentCounts().failedCount + useOutbox().unreadableSaveCount;
+}
+
 /** For pull to sync and "Sync now". */
 export function useSyncNow() {
   const { sync } = useSession();

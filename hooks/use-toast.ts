@@ -2,15 +2,21 @@ import { useContext, useEffect, useId } from 'react';
 
 import { ToastActionsContext, ToastStateContext } from '@/contexts/toast-context';
 
+import { useRequiredContext } from './use-required-context';
+
 function useToastActions() {
-  const actions = useContext(ToastActionsContext);
-  if (!actions) throw new Error('Toast hooks require a ToastProvider ancestor.');
-  return actions;
+  return useRequiredContext(ToastActionsContext, 'ToastActionsContext');
 }
 
 /** Returns `showToast`, which is stable between renders. */
 export function useToast() {
   return useToastActions().showToast;
+}
+
+/** Withdraws an offered action, such as Undo, when the calling component unmounts. */
+export function useToastActionCleanup(): void {
+  const { dismissActionToast } = useToastActions();
+  useEffect(() => dismissActionToast, [dismissActionToast]);
 }
 
 /** Registers a toast host. Only the most recently mounted host receives the toast. */

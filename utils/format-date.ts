@@ -1,4 +1,6 @@
-import { countDaysBetween } from '@/domain/dates';
+import { getCalendars } from 'expo-localization';
+
+import { countDaysBetween, toIsoDate } from '@/domain/dates';
 import type { EpochMs, IsoDate, TimeOfDay } from '@/domain/documents';
 
 // A formatter keeps the time zone it was created in. Formatting wall-clock values as UTC keeps
@@ -7,12 +9,23 @@ function createFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeForm
   return new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
 }
 
+/** `Intl` follows the locale alone, and not the device's 24-hour switch. */
+function getHourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  const [{ uses24hourClock }] = getCalendars();
+  if (uses24hourClock === null) return undefined;
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
 const MONTH_AND_DAY = { month: 'short', day: 'numeric' } as const;
 const shortDateFormatter = createFormatter(MONTH_AND_DAY);
 const shortDateWithYearFormatter = createFormatter({ ...MONTH_AND_DAY, year: 'numeric' });
 const weekdayFormatter = createFormatter({ ...MONTH_AND_DAY, weekday: 'long' });
 const longDateFormatter = createFormatter({ year: 'numeric', month: 'long', day: 'numeric' });
-const timeFormatter = createFormatter({ hour: 'numeric', minute: '2-digit' });
+const timeFormatter = createFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: getHourCycle(),
+});
 
 function isSameYear(date: IsoDate, today: IsoDate): boolean {
   return date.slice(0, 4) === today.slice(0, 4);
@@ -48,6 +61,11 @@ export function formatLongDate(date: IsoDate): string {
 export function formatTime(time: EpochMs): string {
   const localTime = new Date(time);
   return timeFormatter.format(Date.UTC(1970, 0, 1, localTime.getHours(), localTime.getMinutes()));
+}
+
+/** Returns "Today, 7:40 PM". */
+export function formatDateAndTime(time: EpochMs, today: IsoDate): string {
+  return `${formatRelativeDate(toIsoDate(time), today)}, ${formatTime(time)}`;
 }
 
 /** Returns "9:00 PM" for "21:00". */

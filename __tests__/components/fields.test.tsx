@@ -3,7 +3,6 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { DateField } from '@/components/ui/date-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { NativeDatePicker } from '@/components/ui/native-date-picker';
 import { RecentDateField } from '@/components/ui/recent-date-field';
@@ -77,8 +76,8 @@ test('the picker of a recent date ends with today', () => {
 });
 
 test('a date field reports the local calendar date of the selection', () => {
-  renderField(<DateField label="Born" value="" initialDate={TODAY} onChange={onChange} />);
-  pressButton('Born');
+  renderField(<RecentDateField value={TODAY} today={TODAY} onChange={onChange} />);
+  pressButton('Pick a date');
 
   confirmNativeSelection(new Date(2015, 2, 9, 23, 30));
 
@@ -86,8 +85,8 @@ test('a date field reports the local calendar date of the selection', () => {
 });
 
 test('a cancelled picker changes nothing', () => {
-  renderField(<DateField label="Born" value="" initialDate={TODAY} onChange={onChange} />);
-  pressButton('Born');
+  renderField(<RecentDateField value={TODAY} today={TODAY} onChange={onChange} />);
+  pressButton('Pick a date');
 
   cancelNativeSelection();
 

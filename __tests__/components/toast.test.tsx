@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { TextButton } from '@/components/ui/text-button';
 import { DURATION_MS } from '@/constants/layout';
-import { useToast } from '@/hooks/use-toast';
+import { useToast, useToastActionCleanup } from '@/hooks/use-toast';
 
 import { renderComponent } from './render-component';
 
@@ -68,4 +68,17 @@ test('a toast shows once while a modal sheet is open', () => {
   pressButton('Show');
 
   expect(screen.getAllByText('Not saved', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('an offered action is withdrawn when its scope unmounts', () => {
+  function Scope() {
+    useToastActionCleanup();
+    return <ToastButton message="Saved" action={{ label: 'Undo', onPress: jest.fn() }} />;
+  }
+  renderComponent(<Scope />);
+  pressButton('Show');
+
+  screen.rerender(<></>);
+
+  expect(screen.queryByText('Undo')).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp, renderSection } from '@/__tests__/support/render-app';
+import { pressButton, pressTab, renderApp, renderSection } from '@/__tests__/support/render-app';
 import { TestDevice } from '@/__tests__/support/test-device';
 import {
   createSignedInDevice,
@@ -33,6 +33,21 @@ test('an open section closes with an explanation when the member is removed', as
   await admin.addMembership(sectionId, leader, { status: 'removed' });
 
   expect(await screen.findByText('You are no longer in this section')).toBeOnTheScreen();
+});
+
+test('a covered tab skips a save and shows it when it is opened again', async () => {
+  const { leader, sectionId, target } = await createTestTroop(admin);
+  const device = await renderSection(leader, sectionId);
+  await pressTab('Activity');
+  await screen.findByText('Nothing recorded yet');
+  await pressTab('Youth');
+
+  await device.save(sectionId, recordProgress(target, { state: 'done' }));
+  await screen.findByText('33%');
+
+  expect(screen.getByText('Nothing recorded yet', { includeHiddenElements: true })).toBeTruthy();
+  await pressTab('Activity');
+  expect(await screen.findByText('Tie a bowline')).toBeOnTheScreen();
 });
 
 test('data from a newer format version shows a message to update', async () => {

@@ -18,9 +18,10 @@ import { ReportsScreen } from '@/app/screens/reports/reports-screen';
 import { ArchivedYouthScreen } from '@/app/screens/youth/archived-youth-screen';
 import { YouthFormScreen } from '@/app/screens/youth/youth-form-screen';
 import { useMembership } from '@/hooks/use-section';
+import { useToastActionCleanup } from '@/hooks/use-toast';
 
-import { renderInSectionGate } from './section-layout';
 import type { SectionParamList } from './routes';
+import { renderInSectionGate } from './section-layout';
 import { SectionTabs } from './section-tabs';
 import { SHEET_OPTIONS, useStackOptions } from './stack-options';
 
@@ -29,6 +30,7 @@ const Stack = createStackNavigator<SectionParamList>();
 /** Registers only the screens of the user's role, so a change of role closes the others. */
 export function SectionStack() {
   const { role } = useMembership();
+  useToastActionCleanup();
 
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>

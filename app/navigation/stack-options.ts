@@ -13,6 +13,8 @@ export function useStackOptions(): StackNavigationOptions {
   return {
     headerShown: false,
     animation: useReducedMotion() ? 'fade' : 'default',
+    // The fade preset would replace the swipe back with a downward drag, which fights scrolling.
+    gestureDirection: 'horizontal',
     cardStyle: { flex: 1 },
   };
 }

@@ -5,7 +5,7 @@ export const SPRITES = { ...SCENERY_SPRITES, ...EMBLEM_SPRITES };
 
 export type SpriteName = keyof typeof SPRITES;
 
-export interface PixelRun {
+interface PixelRun {
   character: string;
   column: number;
   row: number;

@@ -8,7 +8,7 @@ import { listItemEntries, type FeedItem } from '@/domain/feed/feed-item';
 import { findFailedEntries } from '@/domain/feed/not-sent';
 import { useFailedEntryActions } from '@/hooks/use-failed-entry-actions';
 import { useSection } from '@/hooks/use-section';
-import { useOutbox } from '@/hooks/use-sync';
+import { useSession } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-today';
 import { formatDayHeading } from '@/utils/format-date';
 
@@ -49,7 +49,7 @@ interface FeedListProps {
 export function FeedList({ items, header, emptyState, onEndReached, onOpenYouth }: FeedListProps) {
   const { catalog, members, membership } = useSection();
   const today = useToday();
-  const outbox = useOutbox();
+  const { store } = useSession();
   const { discard } = useFailedEntryActions();
   const context = useMemo(
     () => ({ catalog, members, membership, today }),
@@ -66,7 +66,8 @@ export function FeedList({ items, header, emptyState, onEndReached, onOpenYouth 
       getAction={(item) =>
         item.syncState === 'failed'
           ? createDiscardAction(
-              () => void discard(findFailedEntries(outbox.entries, listItemEntries(item))),
+              () =>
+                void discard(findFailedEntries(store.listOutboxEntries(), listItemEntries(item))),
             )
           : undefined
       }

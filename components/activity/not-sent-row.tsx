@@ -4,12 +4,11 @@ import { AppText } from '@/components/ui/app-text';
 import { CardSegment, type SegmentPosition } from '@/components/ui/card-segment';
 import { ListRow } from '@/components/ui/list-row';
 import { SyncBadge } from '@/components/ui/sync-badge';
-import { toIsoDate } from '@/domain/dates';
 import type { IsoDate, Role } from '@/domain/documents';
 import { canRetryEntries, describeNotSentItem, type NotSentItem } from '@/domain/feed/not-sent';
 import { isHistoryWrite } from '@/domain/writes';
 import { useSession } from '@/hooks/use-session';
-import { formatRelativeDate, formatTime } from '@/utils/format-date';
+import { formatDateAndTime } from '@/utils/format-date';
 
 import { FailedActions } from './failed-actions';
 import { FeedNote } from './feed-notes';
@@ -34,11 +33,7 @@ export function NotSentRow({ item, role, today, position }: NotSentRowProps) {
     <CardSegment position={position}>
       <ListRow
         title={description}
-        subtitle={
-          savedAt === null
-            ? undefined
-            : `${formatRelativeDate(toIsoDate(savedAt), today)} · ${formatTime(savedAt)}`
-        }
+        subtitle={savedAt === null ? undefined : formatDateAndTime(savedAt, today)}
         trailing={<SyncBadge state="failed" />}
       >
         {!!note && <FeedNote text={note} />}

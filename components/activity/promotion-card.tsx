@@ -1,4 +1,4 @@
-import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
+import { CatalogRankEmblem } from '@/components/catalog/catalog-rank-emblem';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import type { FeedItem, RankChangeItem } from '@/domain/feed/feed-item';

@@ -9,7 +9,7 @@ import type { ColorScheme } from '@/constants/theme';
 /** The side of one landscape pixel, in points. */
 export const CELL_SIZE = 5;
 
-export const SPRITE_PALETTES: Record<ColorScheme, SpritePalette> = {
+const SPRITE_PALETTES: Record<ColorScheme, SpritePalette> = {
   light: DAY_SPRITE_PALETTE,
   dark: NIGHT_SPRITE_PALETTE,
 };

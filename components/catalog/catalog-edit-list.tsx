@@ -1,5 +1,4 @@
-import { CardList, type CardListSection } from '@/components/setup/card-list';
-import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
+import { CardList, type CardListSection } from '@/components/lists/card-list';
 import { Row } from '@/components/ui/row';
 import { TextButton } from '@/components/ui/text-button';
 import type { RankOutline } from '@/domain/catalog-outline';
@@ -53,7 +52,5 @@ export function CatalogEditList({ outlines, onEdit }: CatalogEditListProps) {
     return { key: rank.id, data: [headingRow, ...requirementRows, addRow] };
   }
 
-  return (
-    <CardList sections={outlines.map(createSection)} refreshControl={<SyncRefreshControl />} />
-  );
+  return <CardList sections={outlines.map(createSection)} />;
 }

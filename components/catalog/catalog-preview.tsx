@@ -1,4 +1,4 @@
-import { CardList, type CardListSection } from '@/components/setup/card-list';
+import { CardList, type CardListSection } from '@/components/lists/card-list';
 import { Banner } from '@/components/ui/banner';
 import { Footer } from '@/components/ui/footer';
 import { PixelButton } from '@/components/ui/pixel-button';

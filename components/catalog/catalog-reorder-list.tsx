@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardList, type CardListSection } from '@/components/setup/card-list';
+import { CardList, type CardListSection } from '@/components/lists/card-list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/layout';
 import type { RankOutline } from '@/domain/catalog-outline';

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { TextField } from '@/components/ui/text-field';
-import { useConfirmDiscard } from '@/hooks/use-discard-prompt';
+import { useGuardedClose } from '@/hooks/use-discard-prompt';
 import { useSingleFieldForm } from '@/hooks/use-single-field-form';
 
 export interface TextEntry {
@@ -34,7 +34,6 @@ export function TextEntrySheet({
   onClose,
   children,
 }: TextEntry & { onClose: () => void }) {
-  const confirmDiscard = useConfirmDiscard();
   const form = useSingleFieldForm({
     schema: field.schema,
     initialText,
@@ -43,22 +42,20 @@ export function TextEntrySheet({
     },
   });
 
-  async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.isDirty, onClose);
 
   return (
     <ModalSheet
       title={title}
       subtitle={subtitle}
-      onClose={() => void requestClose()}
+      onShow={form.focus}
+      onClose={requestClose}
       footer={<PixelButton label={submitLabel} onPress={form.submit} />}
     >
       <TextField
         {...form.fieldProps}
         label={field.label}
         counterLimit={field.maxLength}
-        autoFocus
         multiline={field.isMultiline}
         returnKeyType="done"
         submitBehavior="submit"

@@ -1,8 +1,8 @@
 import { View, type Animated } from 'react-native';
 
+import { CatalogRankEmblem } from '@/components/catalog/catalog-rank-emblem';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
 import { BORDER_WIDTH, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { formatNeedCount, type RequirementNeed } from '@/domain/plan/requirement-needs';

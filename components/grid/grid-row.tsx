@@ -13,6 +13,7 @@ import { getFullName } from '@/domain/text';
 import { getRecord, type YouthProgress } from '@/domain/youth-progress';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/format-name';
+import { formatPercent } from '@/utils/format-progress';
 
 import { FixedCell } from './fixed-cell';
 import type { GridLayout } from './grid-layout';
@@ -39,7 +40,8 @@ export const GridRow = memo(function GridRow({
   const styles = useStyles();
   const { youth, currentRank, currentRankId, currentRankProgress } = progress;
   const name = getFullName(youth);
-  const status = currentRankId === rankId ? `${currentRankProgress.percent}%` : currentRank?.name;
+  const status =
+    currentRankId === rankId ? formatPercent(currentRankProgress.percent) : currentRank?.name;
   const details = joinDetails([status, youth.patrolName]);
 
   return (

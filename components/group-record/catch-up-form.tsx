@@ -1,9 +1,7 @@
-import { SegmentedList } from '@/components/plan/segmented-list';
+import { SegmentedList } from '@/components/lists/segmented-list';
 import { Avatar } from '@/components/ui/avatar';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
-import { TextButton } from '@/components/ui/text-button';
 import { listActiveRequirements } from '@/domain/catalog';
 import type { Rank, Requirement } from '@/domain/documents';
 import { PROGRESS_STATE_LABELS } from '@/domain/labels';
@@ -22,6 +20,7 @@ import { useToday } from '@/hooks/use-today';
 
 import { GroupSaveFooter } from './group-save-footer';
 import { PresetChips } from './preset-chips';
+import { SelectionHeader } from './selection-header';
 import { SelectionRow } from './selection-row';
 import { SubjectCard } from './subject-card';
 
@@ -51,10 +50,11 @@ export function CatchUpForm({ progress, rank, onClose }: CatchUpFormProps) {
 
   return (
     <Screen>
-      <ScreenHeader
+      <SelectionHeader
         title="Record several"
         onBack={onClose}
-        actions={selectedIds.size > 0 && <TextButton label="Clear" onPress={() => selectIds([])} />}
+        selectedCount={selectedIds.size}
+        onClear={() => selectIds([])}
       />
       <SegmentedList
         ListHeaderComponent={

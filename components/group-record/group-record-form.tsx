@@ -1,9 +1,7 @@
-import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
-import { SegmentedList } from '@/components/plan/segmented-list';
+import { CatalogRankEmblem } from '@/components/catalog/catalog-rank-emblem';
+import { SegmentedList } from '@/components/lists/segmented-list';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
-import { TextButton } from '@/components/ui/text-button';
 import type { Rank, Requirement } from '@/domain/documents';
 import { PROGRESS_STATE_LABELS } from '@/domain/labels';
 import {
@@ -22,6 +20,7 @@ import { joinDetails } from '@/utils/format-name';
 
 import { GroupSaveFooter } from './group-save-footer';
 import { PresetChips } from './preset-chips';
+import { SelectionHeader } from './selection-header';
 import { SelectionRow } from './selection-row';
 import { SubjectCard } from './subject-card';
 
@@ -60,10 +59,11 @@ export function GroupRecordForm({ requirement, rank, onClose }: GroupRecordFormP
 
   return (
     <Screen>
-      <ScreenHeader
+      <SelectionHeader
         title="Group record"
         onBack={onClose}
-        actions={selectedIds.size > 0 && <TextButton label="Clear" onPress={() => selectIds([])} />}
+        selectedCount={selectedIds.size}
+        onClear={() => selectIds([])}
       />
       <SegmentedList
         ListHeaderComponent={

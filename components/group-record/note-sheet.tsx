@@ -13,7 +13,7 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ note, hint, onSubmit }: NoteSheetProps) {
-  const { submit, fieldProps } = useSingleFieldForm({
+  const { submit, focus, fieldProps } = useSingleFieldForm({
     schema: noteSchema,
     initialText: note,
     onSubmit: (text) => Promise.resolve(onSubmit(text)),
@@ -23,6 +23,7 @@ export function NoteSheet({ note, hint, onSubmit }: NoteSheetProps) {
     <ModalSheet
       title="Add a note"
       subtitle="It replaces earlier notes. Leave it blank to keep them."
+      onShow={focus}
       onClose={submit}
       footer={<PixelButton label="Continue" onPress={submit} />}
     >
@@ -34,7 +35,6 @@ export function NoteSheet({ note, hint, onSubmit }: NoteSheetProps) {
         hint={hint}
         counterLimit={MAX_LENGTH.note}
         multiline
-        autoFocus
       />
     </ModalSheet>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
+import { Caption } from '@/components/ui/caption';
 import { CardSegment, type SegmentPosition } from '@/components/ui/card-segment';
 import { Column } from '@/components/ui/column';
 import { StateCheckBox } from '@/components/ui/state-check-box';
@@ -52,11 +53,7 @@ export const SelectionRow = memo(function SelectionRow({
       {hasAvatar && <Avatar id={id} name={title} />}
       <Column gap="xxs" isFlexible>
         <AppText variant="bodyStrong">{title}</AppText>
-        {!!subtitle && (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-        )}
+        <Caption text={subtitle} />
       </Column>
     </>
   );

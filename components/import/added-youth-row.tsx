@@ -7,12 +7,12 @@ import { Row } from '@/components/ui/row';
 import { StateCheckBox } from '@/components/ui/state-check-box';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZE, SPACING } from '@/constants/layout';
-import { getAge } from '@/domain/dates';
 import type { IsoDate } from '@/domain/documents';
 import type { AddedRow } from '@/domain/roster-import/import-step';
 import { getFullName } from '@/domain/text';
 import { formatShortDate } from '@/utils/format-date';
 import { joinDetails } from '@/utils/format-name';
+import { formatAge } from '@/utils/format-progress';
 
 interface AddedYouthRowProps {
   row: AddedRow;
@@ -33,11 +33,12 @@ export function AddedYouthRow({
   onChangeSplit,
 }: AddedYouthRowProps) {
   const color = isIncluded ? 'text' : 'textMuted';
-  const birthDetails = [
+  const details = joinDetails([
     formatShortDate(row.birthDate, today),
-    `${getAge(row.birthDate, today)} yrs`,
-  ];
-  const details = joinDetails([...birthDetails, rankName, row.patrolName]);
+    formatAge(row.birthDate, today),
+    rankName,
+    row.patrolName,
+  ]);
   return (
     <Row gap="xxs" style={styles.row}>
       <Touchable

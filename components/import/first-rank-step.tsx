@@ -17,7 +17,7 @@ export function FirstRankStep({ onAnswer, onBack }: FirstRankStepProps) {
 
   return (
     <StepScreen
-      title="Your first rank"
+      title="Name a rank"
       description="What do you call the rank that new youth work on?"
       onBack={onBack}
       footer={<PixelButton label="Continue" onPress={form.submit} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { formatCatalogCounts } from '@/components/catalog/format-catalog-counts';
-import { CardList, type CardListRow } from '@/components/setup/card-list';
+import { CardList, type CardListRow } from '@/components/lists/card-list';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { Banner } from '@/components/ui/banner';
 import { Column } from '@/components/ui/column';

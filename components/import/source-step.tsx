@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { ChoiceCard } from '@/components/ui/choice-card';
 import { Column } from '@/components/ui/column';
 import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { StepScreen } from '@/components/ui/step-screen';
 import { ToneTile } from '@/components/ui/tone-tile';
@@ -50,11 +51,7 @@ export function SourceStep({
         <ChoiceCard
           title="Paste rows"
           description="Copied from a spreadsheet"
-          leading={
-            <ToneTile tone="blue">
-              <Icon name="content-paste" />
-            </ToneTile>
-          }
+          leading={<IconTile icon="content-paste" tone="blue" />}
           isDisabled={isReading}
           onPress={onPaste}
         />

@@ -1,12 +1,13 @@
+import { formatCatalogCounts } from '@/components/catalog/format-catalog-counts';
 import { Badge } from '@/components/ui/badge';
 import { LabeledGroup } from '@/components/ui/labeled-group';
 import { ListCard } from '@/components/ui/list-card';
-import { listActiveRequirements, type Catalog } from '@/domain/catalog';
+import { type Catalog } from '@/domain/catalog';
+import { listRankDrafts } from '@/domain/catalog-text/format-catalog';
 import { listLeaderFollowUps, listLeaders } from '@/domain/members';
 import { formatCount } from '@/domain/text';
 import { useSection } from '@/hooks/use-section';
 import { useToday } from '@/hooks/use-today';
-import { joinDetails } from '@/utils/format-name';
 
 import { ToolRow } from './tool-row';
 
@@ -18,13 +19,8 @@ interface CoordinatorToolsProps {
 }
 
 function describeCatalog(catalog: Catalog): string {
-  const ranks = catalog.activeRanks;
-  if (ranks.length === 0) return 'No ranks yet';
-  const requirements = ranks.flatMap(({ id }) => listActiveRequirements(catalog, id));
-  return joinDetails([
-    formatCount(ranks.length, 'rank'),
-    formatCount(requirements.length, 'requirement'),
-  ]);
+  const drafts = listRankDrafts(catalog);
+  return drafts.length === 0 ? 'No ranks yet' : formatCatalogCounts(drafts);
 }
 
 export function CoordinatorTools(props: CoordinatorToolsProps) {

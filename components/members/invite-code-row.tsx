@@ -1,6 +1,5 @@
-import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { ToneTile } from '@/components/ui/tone-tile';
 import type { EpochMs, InviteCode, Youth } from '@/domain/documents';
 import { formatInviteCode, formatTimeLeft } from '@/domain/invitation';
 import { getFullName } from '@/domain/text';
@@ -17,11 +16,7 @@ interface InviteCodeRowProps {
 export function InviteCodeRow({ inviteCode, youth, now, onPress }: InviteCodeRowProps) {
   return (
     <ListRow
-      leading={
-        <ToneTile tone="violet">
-          <Icon name="qr-code" />
-        </ToneTile>
-      }
+      leading={<IconTile icon="qr-code" tone="violet" />}
       title={youth ? `For ${getFullName(youth)}` : 'For a leader'}
       subtitle={joinDetails([
         formatInviteCode(inviteCode.id),

@@ -1,12 +1,8 @@
-import { SectionList, StyleSheet } from 'react-native';
-
+import { SegmentedList } from '@/components/lists/segmented-list';
 import { ConnectionNotice } from '@/components/sync/connection-notice';
-import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
 import { Banner } from '@/components/ui/banner';
-import { CardSegment, getSegmentPosition } from '@/components/ui/card-segment';
+import { CardSegment } from '@/components/ui/card-segment';
 import { Column } from '@/components/ui/column';
-import { GroupLabel } from '@/components/ui/group-label';
-import { SPACING } from '@/constants/layout';
 import type { InviteCode } from '@/domain/documents';
 import { listMemberGroups, type MemberItem } from '@/domain/member-groups';
 import { useInviteCodes } from '@/hooks/use-invite-codes';
@@ -16,6 +12,8 @@ import { useSection } from '@/hooks/use-section';
 import { InviteCodeRow } from './invite-code-row';
 import { LeaderRow } from './leader-row';
 import { YouthAccessRow } from './youth-access-row';
+
+const INITIAL_ROW_COUNT = 20;
 
 interface MemberListProps {
   onInviteYouth: (youthId: string) => Promise<void>;
@@ -47,18 +45,13 @@ export function MemberList({ onInviteYouth, onOpenCode, onOpenNotSent }: MemberL
   }
 
   return (
-    <SectionList
+    <SegmentedList
       sections={listMemberGroups(view, inviteCodes ?? [], now)}
-      initialNumToRender={20}
-      stickySectionHeadersEnabled={false}
-      renderSectionHeader={({ section }) => <GroupLabel isListHeader>{section.title}</GroupLabel>}
-      renderItem={({ item, index, section }) => (
-        <CardSegment position={getSegmentPosition(index, section.data.length)}>
-          {renderRow(item)}
-        </CardSegment>
+      initialNumToRender={INITIAL_ROW_COUNT}
+      getKey={({ key }) => key}
+      renderRow={(item, position) => (
+        <CardSegment position={position}>{renderRow(item)}</CardSegment>
       )}
-      refreshControl={<SyncRefreshControl />}
-      contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column>
           <ConnectionNotice message="Invite codes and changes to members need a connection." />
@@ -74,7 +67,3 @@ export function MemberList({ onInviteYouth, onOpenCode, onOpenNotSent }: MemberL
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-});

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { ToneTile } from '@/components/ui/tone-tile';
 import type { Tone } from '@/constants/theme';
 
 interface ToolRowProps {
@@ -16,14 +16,5 @@ interface ToolRowProps {
 
 /** A row of the Section tab that leads to another screen. */
 export function ToolRow({ icon, tone, ...rowProps }: ToolRowProps) {
-  return (
-    <ListRow
-      {...rowProps}
-      leading={
-        <ToneTile tone={tone}>
-          <Icon name={icon} />
-        </ToneTile>
-      }
-    />
-  );
+  return <ListRow {...rowProps} leading={<IconTile icon={icon} tone={tone} />} />;
 }

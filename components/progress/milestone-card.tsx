@@ -6,8 +6,6 @@ import { Row } from '@/components/ui/row';
 import type { YouthProgress } from '@/domain/youth-progress';
 import { formatRemainingWork } from '@/utils/format-progress';
 
-const SPRITE_SCALE = 3;
-
 function getContent({ isFinished, canPromote, currentRankProgress }: YouthProgress) {
   if (isFinished) {
     return {
@@ -32,7 +30,7 @@ export function MilestoneCard({ progress }: { progress: YouthProgress }) {
   return (
     <Card tone={tone}>
       <Row gap="md">
-        <Sprite name={sprite} scale={SPRITE_SCALE} />
+        <Sprite name={sprite} />
         <Column gap="xxs" isFlexible>
           <AppText variant="name">
             {progress.isFinished ? 'Trail complete!' : formatRemainingWork(progress)}

@@ -1,7 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { ConfettiBurst } from '@/components/art/confetti-burst';
-import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
+import { CatalogRankEmblem } from '@/components/catalog/catalog-rank-emblem';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/column';

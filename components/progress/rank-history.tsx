@@ -1,4 +1,4 @@
-import { CatalogRankEmblem } from '@/components/plan/catalog-rank-emblem';
+import { CatalogRankEmblem } from '@/components/catalog/catalog-rank-emblem';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/column';
 import { GroupLabel } from '@/components/ui/group-label';

@@ -9,14 +9,13 @@ import { GroupLabel } from '@/components/ui/group-label';
 import { Row } from '@/components/ui/row';
 import { SyncBadge } from '@/components/ui/sync-badge';
 import { SPACING } from '@/constants/layout';
-import { toIsoDate } from '@/domain/dates';
 import type { IsoDate, Youth } from '@/domain/documents';
 import { getRecordItem, type RecordItem } from '@/domain/feed/feed-item';
 import { explainBlockedRevert } from '@/domain/feed/sentences';
 import type { ProgressRecord } from '@/domain/progress-record';
 import { getAuthorName } from '@/domain/section-view';
 import { useSection } from '@/hooks/use-section';
-import { formatRelativeDate, formatTime } from '@/utils/format-date';
+import { formatDateAndTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/format-name';
 import { describeRevision } from '@/utils/format-record';
 
@@ -71,7 +70,7 @@ function HistoryRow({ item, isNoteReplaced, today }: HistoryRowProps) {
         <AppText variant="caption" color="textMuted">
           {joinDetails([
             getAuthorName(view, revision.authorId),
-            `${formatRelativeDate(toIsoDate(recordedAt), today)}, ${formatTime(recordedAt)}`,
+            formatDateAndTime(recordedAt, today),
           ])}
         </AppText>
         {!!revision.note && (

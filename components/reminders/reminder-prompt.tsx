@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -15,35 +15,31 @@ import { useNextReminder } from '@/hooks/use-reminders';
 import { useMembership, useSectionQuery } from '@/hooks/use-section';
 import { usePreference } from '@/hooks/use-services';
 
-interface ReminderPromptProps {
-  style?: StyleProp<ViewStyle>;
-}
-
 /**
  * Offers the notification permission once its purpose is clear: after the leader's first record,
  * or when a reminder is due before they have made one.
  */
-export function ReminderPrompt({ style }: ReminderPromptProps) {
+export function ReminderPrompt() {
   const { permission } = useNotificationPermission();
   const [isDismissed, setIsDismissed] = usePreference('isReminderPromptDismissed');
   const view = useSectionQuery(useMembership().sectionId).data?.view;
   if (!view || isDismissed || permission !== 'undetermined') return null;
-  return <PromptCard view={view} style={style} onDismiss={() => setIsDismissed(true)} />;
+  return <PromptCard view={view} onDismiss={() => setIsDismissed(true)} />;
 }
 
-interface PromptCardProps extends ReminderPromptProps {
+interface PromptCardProps {
   view: SectionView;
   onDismiss: () => void;
 }
 
-function PromptCard({ view, style, onDismiss }: PromptCardProps) {
+function PromptCard({ view, onDismiss }: PromptCardProps) {
   const { requestPermission } = useNotificationPermission();
   const { remindAt, isDue, lastRecordAt } = useNextReminder(view);
   if (remindAt === null || (lastRecordAt === null && !isDue)) return null;
 
   const interval = formatCount(getReminderOptions(view).intervalDays, 'day');
   return (
-    <Card tone="blue" style={[styles.card, style]}>
+    <Card tone="blue" style={styles.card}>
       <Row gap="md" align="flex-start">
         <Icon name="notifications-active" />
         <Column gap="xxs" isFlexible>

@@ -1,6 +1,6 @@
 import { ChoiceCard } from '@/components/ui/choice-card';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { ToneTile } from '@/components/ui/tone-tile';
+import { type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import type { Tone } from '@/constants/theme';
 
 interface ReportCardProps {
@@ -13,14 +13,5 @@ interface ReportCardProps {
 }
 
 export function ReportCard({ icon, tone, ...cardProps }: ReportCardProps) {
-  return (
-    <ChoiceCard
-      {...cardProps}
-      leading={
-        <ToneTile tone={tone}>
-          <Icon name={icon} />
-        </ToneTile>
-      }
-    />
-  );
+  return <ChoiceCard {...cardProps} leading={<IconTile icon={icon} tone={tone} />} />;
 }

@@ -1,6 +1,6 @@
 import { RankEmblem } from '@/components/art/rank-emblem';
 import { formatRankCounts } from '@/components/catalog/format-catalog-counts';
-import { CardList, type CardListRow } from '@/components/setup/card-list';
+import { CardList, type CardListRow } from '@/components/lists/card-list';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';

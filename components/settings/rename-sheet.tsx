@@ -5,7 +5,7 @@ import { ConnectionNotice } from '@/components/sync/connection-notice';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { TextField } from '@/components/ui/text-field';
-import { useConfirmDiscard } from '@/hooks/use-discard-prompt';
+import { useGuardedClose } from '@/hooks/use-discard-prompt';
 import { useSingleFieldForm } from '@/hooks/use-single-field-form';
 import { useToast } from '@/hooks/use-toast';
 
@@ -27,7 +27,6 @@ export function RenameSheet({
   onClose,
   ...textFieldProps
 }: RenameSheetProps) {
-  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const form = useSingleFieldForm({
     schema,
@@ -41,13 +40,12 @@ export function RenameSheet({
     },
   });
 
-  async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.isDirty, onClose);
 
   return (
     <ModalSheet
       title={title}
+      onShow={form.focus}
       onClose={requestClose}
       footer={<PixelButton label="Save" isBusy={form.isSubmitting} onPress={form.submit} />}
     >
@@ -55,7 +53,6 @@ export function RenameSheet({
       <TextField
         {...textFieldProps}
         {...form.fieldProps}
-        autoFocus
         autoCapitalize="words"
         returnKeyType="done"
       />

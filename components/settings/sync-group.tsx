@@ -5,18 +5,17 @@ import { ListCard } from '@/components/ui/list-card';
 import { ListRow } from '@/components/ui/list-row';
 import { SyncBadge } from '@/components/ui/sync-badge';
 import type { ToastOptions } from '@/contexts/toast-context';
-import { toIsoDate } from '@/domain/dates';
 import type { EpochMs, IsoDate } from '@/domain/documents';
 import {
   useConnection,
   useLastSyncedAt,
-  useOutbox,
+  useNotSentCount,
   useSyncNow,
   useUnsentCounts,
 } from '@/hooks/use-sync';
 import { useToast } from '@/hooks/use-toast';
 import { useToday } from '@/hooks/use-today';
-import { formatRelativeDate, formatTime } from '@/utils/format-date';
+import { formatDateAndTime } from '@/utils/format-date';
 
 const RESULT_TOASTS = {
   synced: { message: 'Sync finished' },
@@ -25,9 +24,9 @@ const RESULT_TOASTS = {
 } satisfies Record<string, ToastOptions>;
 
 function formatLastSync(lastSyncedAt: EpochMs | null, today: IsoDate): string {
-  if (lastSyncedAt === null) return 'Not synced yet';
-  const day = formatRelativeDate(toIsoDate(lastSyncedAt), today);
-  return `Last sync: ${day}, ${formatTime(lastSyncedAt)}`;
+  return lastSyncedAt === null
+    ? 'Not synced yet'
+    : `Last sync: ${formatDateAndTime(lastSyncedAt, today)}`;
 }
 
 function SyncStatusBadge() {
@@ -40,7 +39,7 @@ function SyncStatusBadge() {
 export function SyncGroup({ onOpenNotSent }: { onOpenNotSent: () => void }) {
   const { syncNow, isSyncing } = useSyncNow();
   const lastSyncText = formatLastSync(useLastSyncedAt(), useToday());
-  const failedCount = useUnsentCounts().failedCount + useOutbox().unreadableSaveCount;
+  const failedCount = useNotSentCount();
   const showToast = useToast();
 
   return (

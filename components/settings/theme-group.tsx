@@ -1,6 +1,5 @@
-import { ChoiceCard } from '@/components/ui/choice-card';
+import { ChoiceGroup } from '@/components/ui/choice-group';
 import { LabeledGroup } from '@/components/ui/labeled-group';
-import { Row } from '@/components/ui/row';
 import { usePreference } from '@/hooks/use-services';
 
 const THEME_OPTIONS = [
@@ -13,18 +12,7 @@ export function ThemeGroup() {
   const [theme, setTheme] = usePreference('theme');
   return (
     <LabeledGroup label="Theme">
-      <Row role="radiogroup" aria-label="Theme" align="stretch">
-        {THEME_OPTIONS.map(({ value, title, icon }) => (
-          <ChoiceCard
-            key={value}
-            title={title}
-            icon={icon}
-            isCompact
-            isSelected={value === theme}
-            onPress={() => setTheme(value)}
-          />
-        ))}
-      </Row>
+      <ChoiceGroup label="Theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
     </LabeledGroup>
   );
 }

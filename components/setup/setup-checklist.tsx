@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -52,23 +52,17 @@ interface SetupChecklistProps {
   onOpenRanks: () => void;
   onOpenYouth: () => void;
   onOpenLeaders: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing once it is completed or dismissed, or for anyone but the coordinator. */
-export function SetupChecklist({
-  onOpenRanks,
-  onOpenYouth,
-  onOpenLeaders,
-  style,
-}: SetupChecklistProps) {
+export function SetupChecklist({ onOpenRanks, onOpenYouth, onOpenLeaders }: SetupChecklistProps) {
   const checklist = useSetupChecklist();
   if (!checklist) return null;
 
   const { completedSteps, dismiss } = checklist;
   const handlerByStep = { ranks: onOpenRanks, youth: onOpenYouth, leaders: onOpenLeaders };
   return (
-    <Card tone="violet" style={[styles.card, style]}>
+    <Card tone="violet" style={styles.card}>
       <Row style={styles.header}>
         <AppText role="heading" variant="name" style={styles.title}>
           Get set up

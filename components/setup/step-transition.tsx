@@ -1,10 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { SPACING } from '@/constants/layout';
 import { useSlideIn } from '@/hooks/use-slide-in';
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /**
  * Slides a step in, and ignores touches meanwhile: its buttons lie where those of the previous
@@ -12,24 +11,11 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
  */
 export function StepTransition({ children }: { children: ReactNode }) {
   const offset = useSlideIn(SPACING.xl);
-  const [isEntering, setIsEntering] = useState(true);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsEntering(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-
   return (
-    <Animated.View
-      aria-hidden={isEntering}
-      style={[styles.step, isEntering && styles.entering, { transform: [{ translateX: offset }] }]}
-    >
-      {children}
+    <Animated.View style={[styles.step, { transform: [{ translateX: offset }] }]}>
+      <DoubleTapGuard style={styles.step}>{children}</DoubleTapGuard>
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  step: { flex: 1 },
-  entering: { pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ step: { flex: 1 } });

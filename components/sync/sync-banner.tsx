@@ -1,7 +1,8 @@
 import { Banner } from '@/components/ui/banner';
-import { formatCount } from '@/domain/text';
 import { useMembership } from '@/hooks/use-section';
 import { useConnection, useUnsentCounts } from '@/hooks/use-sync';
+
+import { FailedBanner } from './failed-banner';
 
 /**
  * Shows the open section's failed changes and, while offline, its pending count. Online, a change
@@ -14,13 +15,7 @@ export function SyncBanner({ onOpenNotSent }: { onOpenNotSent: () => void }) {
 
   return (
     <>
-      {failedCount > 0 && (
-        <Banner
-          tone="error"
-          message={`${formatCount(failedCount, 'change')} could not be sent.`}
-          action={{ label: 'Review', onPress: onOpenNotSent }}
-        />
-      )}
+      <FailedBanner changeCount={failedCount} onReview={onOpenNotSent} />
       {isOffline && (
         <Banner
           tone="warning"

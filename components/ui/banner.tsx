@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TONES, type Tone } from '@/constants/theme';
 import { ToneContext } from '@/contexts/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
 import { Column } from './column';
@@ -29,10 +30,12 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'info', title, icon, detail, action }: BannerProps) {
   const appearance = APPEARANCES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Row
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'off' : 'polite'}
       gap="xxs"
       justify="flex-end"
       isWrapping

@@ -4,5 +4,5 @@ import { useTheme } from '@/hooks/use-theme';
 
 /** Shows that the action of a row is in progress. */
 export function BusyIndicator() {
-  return <ActivityIndicator aria-label="Working" color={useTheme().colors.primary} />;
+  return <ActivityIndicator accessibilityLabel="Working" color={useTheme().colors.primary} />;
 }

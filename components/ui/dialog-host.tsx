@@ -8,6 +8,7 @@ import { DialogRequestContext } from '@/contexts/dialog-context';
 import { AppText } from './app-text';
 import { Card } from './card';
 import { Column } from './column';
+import { DoubleTapGuard } from './double-tap-guard';
 import { Overlay } from './overlay';
 import { PixelButton } from './pixel-button';
 import { Scrim } from './scrim';
@@ -19,6 +20,7 @@ export function DialogHost() {
   const insets = useSafeAreaInsets();
   if (!request) return null;
 
+  const confirm = () => request.settle(true);
   const cancel = () => request.settle(false);
   return (
     <Overlay onRequestClose={cancel}>
@@ -34,11 +36,13 @@ export function DialogHost() {
             </AppText>
             <AppText color="textMuted">{request.message}</AppText>
           </ScrollView>
-          <PixelButton
-            label={request.confirmLabel}
-            variant={request.isDestructive ? 'danger' : 'primary'}
-            onPress={() => request.settle(true)}
-          />
+          {request.isDestructive ? (
+            <DoubleTapGuard key={request.title}>
+              <PixelButton label={request.confirmLabel} variant="danger" onPress={confirm} />
+            </DoubleTapGuard>
+          ) : (
+            <PixelButton label={request.confirmLabel} onPress={confirm} />
+          )}
           <TextButton label={request.cancelLabel ?? 'Cancel'} onPress={cancel} />
         </Card>
       </Column>

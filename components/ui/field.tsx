@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
 import { Column } from './column';
@@ -21,9 +22,7 @@ interface FieldFrameProps extends FieldProps {
 
 /** Puts a label above any form control, and its error, hint and counter below. */
 export function Field({ label, error, hint, counter, children }: FieldFrameProps) {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <Column gap="xs">

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACING } from '@/constants/layout';
 
 import { AppText } from './app-text';
+import { Caption } from './caption';
 import { Column } from './column';
 import { Icon, type IconName } from './icon';
 import { Row } from './row';
@@ -57,11 +58,7 @@ export function ListRow({
           <AppText variant="bodyStrong" color={isDestructive ? 'danger' : undefined}>
             {title}
           </AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          )}
+          <Caption text={subtitle} />
           {children}
         </Column>
         {!!trailing && <Row style={styles.trailing}>{trailing}</Row>}

@@ -15,7 +15,10 @@ export interface PixelTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-/** Fixed labels and numbers only: the pixel font lacks most scripts that users may type. */
+/**
+ * Fixed labels and numbers only: the pixel font lacks most scripts that users may type. Avoid "fi"
+ * and "fl", whose ligatures fill one cell and cannot be switched off in React Native.
+ */
 export function PixelText({ size = 'title', color, isCentered, style, ...props }: PixelTextProps) {
   const textColor = useForegroundColor(color);
   return (
@@ -34,7 +37,6 @@ export function PixelText({ size = 'title', color, isCentered, style, ...props }
 }
 
 const styles = StyleSheet.create({
-  // The font's "fi" and "fl" ligatures squeeze two letters into one cell.
-  text: { fontFamily: PIXEL_FONT_FAMILY, fontVariant: ['no-common-ligatures'], flexShrink: 1 },
+  text: { fontFamily: PIXEL_FONT_FAMILY, flexShrink: 1 },
   centered: { textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SIZE, SPACING } from '@/constants/layout';
 
-import { AppText } from './app-text';
+import { Caption } from './caption';
 import { Column } from './column';
 import { IconButton } from './icon-button';
 import { PixelHeading } from './pixel-heading';
@@ -25,11 +25,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
       {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
       <Column gap="xxs" isFlexible style={!onBack && styles.titlesWithoutBack}>
         {!!title && <PixelHeading size="small">{title}</PixelHeading>}
-        {!!subtitle && (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-        )}
+        <Caption text={subtitle} />
       </Column>
       <Row gap="xxs">{actions}</Row>
     </Row>

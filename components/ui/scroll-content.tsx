@@ -1,14 +1,15 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+
+import { FormScrollView } from './form-scroll-view';
 
 /** The scrolling body of a screen, with its gutter, gaps and bottom inset. */
 export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps) {
   const paddingBottom = useBottomInset();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       {...props}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
     />

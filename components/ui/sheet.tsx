@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { Animated, PanResponder, ScrollView, View } from 'react-native';
+import { Animated, PanResponder, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
@@ -7,7 +7,9 @@ import { useSlideIn } from '@/hooks/use-slide-in';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { Caption } from './caption';
 import { Column } from './column';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { Row } from './row';
@@ -60,22 +62,18 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
         <View {...dragResponder.panHandlers} style={styles.handleArea}>
           <View style={styles.handle} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <Row align="flex-start" style={styles.header}>
             <Column gap="xxs" isFlexible style={styles.titles}>
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
-              {!!subtitle && (
-                <AppText variant="caption" color="textMuted">
-                  {subtitle}
-                </AppText>
-              )}
+              <Caption text={subtitle} />
             </Column>
             <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />
           </Row>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {!!footer && <Column style={styles.footer}>{footer}</Column>}
       </Animated.View>
     </KeyboardSafeView>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StepScene } from '@/components/art/step-scene';
 import { SPACING } from '@/constants/layout';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 import { AppText } from './app-text';
 import { Column } from './column';
@@ -11,6 +10,7 @@ import { Footer } from './footer';
 import { PixelHeading } from './pixel-heading';
 import { Screen } from './screen';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { ScrollContent } from './scroll-content';
 
 interface StepScreenProps extends Pick<ScreenHeaderProps, 'onBack' | 'actions'> {
   /** The step's question, in the pixel font. */
@@ -31,16 +31,12 @@ export function StepScreen({
   footer,
   ...headerProps
 }: StepScreenProps) {
-  const paddingBottom = useBottomInset();
   return (
     <Screen isFullBleed>
       <StepScene>
         <ScreenHeader {...headerProps} />
       </StepScene>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <ScrollContent contentContainerStyle={styles.content}>
         <Column>
           {step && (
             <AppText variant="label" color="primary">
@@ -51,12 +47,10 @@ export function StepScreen({
           {!!description && <AppText color="textMuted">{description}</AppText>}
         </Column>
         {children}
-      </ScrollView>
+      </ScrollContent>
       {!!footer && <Footer>{footer}</Footer>}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
-});
+const styles = StyleSheet.create({ content: { paddingTop: SPACING.xl } });

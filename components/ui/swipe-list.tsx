@@ -3,16 +3,16 @@ import { View, type SectionListProps } from 'react-native';
 import { SwipeListView, SwipeRow } from 'react-native-swipe-list-view';
 
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 import { TONES, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { ToneContext } from '@/contexts/theme-context';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { getSegmentPosition, type SegmentPosition } from './card-segment';
-import { GroupLabel } from './group-label';
 import { Icon, type IconName } from './icon';
+import { ListSectionHeader, type ListSection } from './list-section';
 import { Touchable } from './touchable';
 
 declare module 'react-native-swipe-list-view' {
@@ -23,17 +23,14 @@ declare module 'react-native-swipe-list-view' {
   }
 }
 
+/** The library's default of 2 points turns a tap with a slightly moving thumb into a swipe. */
+const SWIPE_START_DISTANCE = 12;
+
 export interface SwipeAction {
   label: string;
   icon: IconName;
   tone: Tone;
   onPress: () => void;
-}
-
-export interface SwipeSection<Item> {
-  key: string;
-  title?: string;
-  data: readonly Item[];
 }
 
 type ForwardedProps<Item> = Pick<
@@ -46,7 +43,7 @@ type ForwardedProps<Item> = Pick<
 >;
 
 interface SwipeListProps<Item> extends ForwardedProps<Item> {
-  sections: readonly SwipeSection<Item>[];
+  sections: readonly ListSection<Item>[];
   getKey: (item: Item) => string;
   renderRow: (item: Item, position: SegmentPosition) => ReactElement;
   /** The action behind a row. The row must also offer it through a visible control. */
@@ -77,16 +74,12 @@ export function SwipeList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      renderSectionHeader={({ section }) =>
-        typeof section.title === 'string' ? (
-          <GroupLabel isListHeader>{section.title}</GroupLabel>
-        ) : (
-          <View style={styles.untitledHeader} />
-        )
-      }
+      renderSectionHeader={({ section }: { section: ListSection<Item> }) => (
+        <ListSectionHeader title={section.title} />
+      )}
       renderItem={(rowInfo, rowsByKey) => {
         const { item, index, section } = rowInfo as typeof rowInfo & {
-          section: SwipeSection<Item>;
+          section: ListSection<Item>;
         };
         const action = getAction(item);
         return (
@@ -95,6 +88,7 @@ export function SwipeList<Item>({
             disableRightSwipe
             disableLeftSwipe={!action}
             disableHiddenLayoutCalculation
+            directionalDistanceChangeThreshold={action ? SWIPE_START_DISTANCE : Infinity}
             rightOpenValue={-SIZE.swipeAction}
             stopRightSwipe={-SIZE.swipeAction - SPACING.xl}
             style={hasRowGap && index > 0 ? styles.rowGap : undefined}
@@ -143,7 +137,7 @@ function ActionButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  untitledHeader: { height: SPACING.md },
+
   rowGap: { marginTop: SPACING.sm },
   hiddenRow: { flex: 1, alignItems: 'flex-end', padding: SPACING.xxs },
   visibleRow: { backgroundColor: colors.background },

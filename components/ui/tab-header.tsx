@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
-import { AppText } from './app-text';
+import { Caption } from './caption';
 import { Column } from './column';
 import { PixelHeading } from './pixel-heading';
 import { Row } from './row';
@@ -20,13 +20,7 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
     <Row gap="xs" style={styles.header}>
       <Column gap="xxs" isFlexible>
         <PixelHeading>{title}</PixelHeading>
-        {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : (
-          subtitle
-        )}
+        {typeof subtitle === 'string' ? <Caption text={subtitle} /> : subtitle}
       </Column>
       <Row gap="xxs">{actions}</Row>
     </Row>

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { Animated } from 'react-native';
 
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '@/constants/layout';
 import type { Toast } from '@/contexts/toast-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSlideIn } from '@/hooks/use-slide-in';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -23,11 +24,11 @@ export function ToastView({ toast, onDismiss }: ToastViewProps) {
   const color = isError ? 'onDanger' : 'onInverse';
   const durationMs = action || isError ? DURATION_MS.longToast : DURATION_MS.toast;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(() => onDismiss(id), durationMs);
     return () => clearTimeout(timeout);
-  }, [id, message, durationMs, onDismiss]);
+  }, [id, durationMs, onDismiss]);
 
   return (
     <Animated.View

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Caption } from '@/components/ui/caption';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
@@ -29,11 +30,7 @@ export function SectionSwitcher({ sectionName, detail, onPress }: SectionSwitche
           </AppText>
           <Icon name="expand-more" size="sm" color="primary" />
         </Row>
-        {!!detail && (
-          <AppText variant="caption" color="textMuted">
-            {detail}
-          </AppText>
-        )}
+        <Caption text={detail} />
       </Row>
     </Touchable>
   );

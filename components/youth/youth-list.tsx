@@ -1,9 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
+import { groupByFavorite } from '@/components/lists/favorite-sections';
 import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
 import { Column } from '@/components/ui/column';
 import { EmptyState } from '@/components/ui/empty-state';
-import { SwipeList, type SwipeSection } from '@/components/ui/swipe-list';
+import { SwipeList } from '@/components/ui/swipe-list';
 import { TextButton } from '@/components/ui/text-button';
 import {
   findNamesakeIds,
@@ -27,22 +28,16 @@ interface YouthListProps {
   onOpenYouth: (youthId: string) => void;
 }
 
-function groupByFavorite(rows: readonly YouthRow[]): SwipeSection<YouthRow>[] {
-  const favorites = rows.filter((row) => row.isFavorite);
-  const others = rows.filter((row) => !row.isFavorite);
-  return [
-    { key: 'favorites', title: 'Favorites', data: favorites },
-    { key: 'others', title: favorites.length > 0 ? 'Everyone else' : undefined, data: others },
-  ].filter(({ data }) => data.length > 0);
-}
-
 export function YouthList({ rows, notices, footer, onOpenYouth }: YouthListProps) {
   const today = useToday();
   const setFavorite = useSetFavorite();
   const [sort, setSort] = usePreference('youthSort');
   const [query, setQuery] = useState('');
   const namesakeIds = useMemo(() => findNamesakeIds(rows), [rows]);
-  const sections = groupByFavorite(sortYouthRows(searchYouthRows(rows, query), sort));
+  const sections = groupByFavorite(
+    sortYouthRows(searchYouthRows(rows, query), sort),
+    ({ isFavorite }) => isFavorite,
+  );
   const isSearching = query.trim() !== '';
 
   return (

@@ -58,6 +58,18 @@ async function createTroopWithSecondYouth() {
   return { ...troop, otherYouthId };
 }
 
+test('the back action returns from the section name to its type', async () => {
+  await renderOnboarding();
+  await pressButton('Create a section');
+  await pressButton('Troop');
+  await fillField('Section name', '1st Hillcrest');
+
+  await pressButton('Back');
+  await pressButton('Pack');
+
+  expect(await screen.findByDisplayValue('1st Hillcrest')).toBeOnTheScreen();
+});
+
 describe('joining', () => {
   test('acceptance 10: a youth who joins sees their map with no edit controls or other youth', async () => {
     const { sectionId, youthId } = await createTroopWithSecondYouth();

@@ -40,7 +40,7 @@ async function renderSettingsWithUnsentRecord() {
 /** The dialog is rendered after the screen, which can have a button of the same name. */
 async function confirmDialog(title, buttonName) {
   await screen.findByRole('heading', { name: title });
-  await user.press(screen.getAllByRole('button', { name: buttonName }).at(-1));
+  await user.press((await screen.findAllByLabelText(buttonName)).at(-1));
 }
 
 async function deleteAccount() {

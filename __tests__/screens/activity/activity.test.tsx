@@ -131,7 +131,7 @@ test('Discard removes a failed record only after a confirmation', async () => {
   expect(device.session.store.listOutboxEntries()).toHaveLength(1);
 
   await pressButton(`Discard: ${SENTENCE}`);
-  await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await user.press(await screen.findByLabelText('Discard'));
   await screen.findByText('Nothing recorded yet');
   expect(device.session.store.listOutboxEntries()).toEqual([]);
 });
@@ -161,6 +161,6 @@ test('Not sent shows a removed leader’s record without a name or Retry, and di
   await screen.findByText('A youth finished a requirement');
   expect(screen.queryByText(/Amara|Retry/)).toBeNull();
   await pressButton(/^Discard: /);
-  await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await user.press(await screen.findByLabelText('Discard'));
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });

@@ -230,7 +230,7 @@ describe('the record sheet', () => {
 
     await pressButton(/^Discard/);
     await screen.findByText('Discard this change?');
-    await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+    await user.press(await screen.findByLabelText('Discard'));
 
     await waitFor(() => expect(screen.queryByText('Failed')).toBeNull());
     expect(device.session.store.listOutboxEntries()).toEqual([]);

@@ -1,7 +1,8 @@
 const TODAY = '2027-01-11';
 
 /** Loads the formatters as a device with `locale` would. */
-function loadFormatters(locale) {
+function loadFormatters(locale, uses24hourClock = null) {
+  jest.doMock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock }] }));
   const { DateTimeFormat } = Intl;
   const spy = jest
     .spyOn(Intl, 'DateTimeFormat')
@@ -44,6 +45,10 @@ test("a long date follows the device's locale", () => {
 test("a time of day follows the device's clock format", () => {
   expect(american.formatTimeOfDay('21:05')).toMatch(/^9:05\sPM$/);
   expect(german.formatTimeOfDay('21:05')).toBe('21:05');
+});
+
+test("the device's 24-hour switch overrides the locale", () => {
+  expect(loadFormatters('en-US', true).formatTimeOfDay('21:05')).toBe('21:05');
 });
 
 test("an instant is shown in the device's time zone", () => {

@@ -2,14 +2,13 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { ActiveFilters } from '@/components/activity/active-filters';
+import { EmptyFeed } from '@/components/activity/empty-feed';
 import { FeedList } from '@/components/activity/feed-list';
 import { FeedStatus } from '@/components/activity/feed-status';
 import { FilterSheet } from '@/components/activity/filter-sheet';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { Column } from '@/components/ui/column';
-import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/tab-header';
 import { buildFeed, FEED_PAGE_SIZE, type FeedFilter } from '@/domain/feed/feed';
@@ -62,19 +61,11 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
           </Column>
         }
         emptyState={
-          isFiltered ? (
-            <EmptyState illustration="search" title="No records match this filter">
-              <PixelButton label="Show all" onPress={() => applyFilter({})} />
-            </EmptyState>
-          ) : (
-            <EmptyState
-              illustration="logbook"
-              title="Nothing recorded yet"
-              message="What you and the other leaders record shows here as it happens."
-            >
-              <PixelButton label="Go to youth" onPress={() => navigation.navigate('YouthList')} />
-            </EmptyState>
-          )
+          <EmptyFeed
+            isFiltered={isFiltered}
+            onClearFilter={() => applyFilter({})}
+            onOpenYouthList={() => navigation.navigate('YouthList')}
+          />
         }
         onEndReached={() => feed.hasMore && setItemCount(itemCount + FEED_PAGE_SIZE)}
         onOpenYouth={openMap}

@@ -1,11 +1,9 @@
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { EmptyNotSent } from '@/components/activity/empty-not-sent';
 import { createDiscardAction } from '@/components/activity/failed-actions';
+import { NotSentNotices } from '@/components/activity/not-sent-notices';
 import { NotSentRow } from '@/components/activity/not-sent-row';
 import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
-import { AppText } from '@/components/ui/app-text';
-import { Banner } from '@/components/ui/banner';
-import { Column } from '@/components/ui/column';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Footer } from '@/components/ui/footer';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
@@ -14,15 +12,13 @@ import { SwipeList } from '@/components/ui/swipe-list';
 import { TextButton } from '@/components/ui/text-button';
 import { groupBy } from '@/domain/collections';
 import { canRetryEntries, listNotSentItems } from '@/domain/feed/not-sent';
-import { formatCount } from '@/domain/text';
 import { useFailedEntryActions } from '@/hooks/use-failed-entry-actions';
 import { useMemberships, useSectionSummariesQuery } from '@/hooks/use-session';
-import { useOutbox, useUnsentCounts } from '@/hooks/use-sync';
+import { useOutbox } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 
 export function NotSentScreen({ navigation }: RootScreenProps<'NotSent'>) {
   const { entries, unreadableSaveCount } = useOutbox();
-  const { pendingCount } = useUnsentCounts();
   const memberships = useMemberships();
   const summaries = useSectionSummariesQuery().data;
   const today = useToday();
@@ -72,36 +68,13 @@ export function NotSentScreen({ navigation }: RootScreenProps<'NotSent'>) {
         getAction={(item) => createDiscardAction(() => void discard(item.entries))}
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={
-          <Column gap="md">
-            {unreadableSaveCount > 0 && (
-              <Banner
-                tone="error"
-                title={`${formatCount(unreadableSaveCount, 'save')} could not be read`}
-                message="Something saved on this phone was damaged before it was sent. Check your latest records and enter any that are missing."
-              />
-            )}
-            {items.length > 0 && (
-              <AppText color="textMuted">
-                These changes were not accepted, so no one else sees them and they do not count.
-                That happens when you leave a section or your role changes.
-              </AppText>
-            )}
-          </Column>
+          <NotSentNotices
+            hasFailedItems={items.length > 0}
+            unreadableSaveCount={unreadableSaveCount}
+          />
         }
         ListEmptyComponent={
-          unreadableSaveCount > 0 ? null : (
-            <EmptyState
-              illustration="summit"
-              title="Nothing to review"
-              message={
-                pendingCount > 0
-                  ? `${formatCount(pendingCount, 'change')} will be sent as soon as there is signal.`
-                  : 'Changes that are not accepted show here.'
-              }
-            >
-              <PixelButton label="Go back" onPress={() => navigation.goBack()} />
-            </EmptyState>
-          )
+          unreadableSaveCount > 0 ? null : <EmptyNotSent onBack={() => navigation.goBack()} />
         }
       />
       {retryItems.length > 1 && (

@@ -4,24 +4,23 @@ import type { SectionScreenProps } from '@/app/navigation/routes';
 import { ArchivedItemsSheet } from '@/components/catalog/archived-items-sheet';
 import { CatalogEditList } from '@/components/catalog/catalog-edit-list';
 import { CatalogEditSheet, type CatalogEdit } from '@/components/catalog/catalog-edit-sheet';
+import { CatalogMenu } from '@/components/catalog/catalog-menu';
 import { CatalogReorderList } from '@/components/catalog/catalog-reorder-list';
 import { EmptyCatalog } from '@/components/catalog/empty-catalog';
 import { formatCatalogCounts } from '@/components/catalog/format-catalog-counts';
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { Footer } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { listArchivedItems, listRankOutlines } from '@/domain/catalog-outline';
-import { formatCatalogText, listRankDrafts } from '@/domain/catalog-text/format-catalog';
+import { listRankDrafts } from '@/domain/catalog-text/format-catalog';
 import { useSection } from '@/hooks/use-section';
-import { useShare } from '@/hooks/use-share';
 import { useStepBack } from '@/hooks/use-step-back';
 
 export function CatalogEditorScreen({ navigation }: SectionScreenProps<'CatalogEditor'>) {
   const view = useSection();
-  const { share } = useShare();
+
   const [isReordering, setIsReordering] = useState(false);
   const [edit, setEdit] = useState<CatalogEdit | null>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'archive' | null>(null);
@@ -35,23 +34,6 @@ export function CatalogEditorScreen({ navigation }: SectionScreenProps<'CatalogE
   const addRank = () => setEdit({ type: 'add_rank' });
   const openStarter = () => navigation.navigate('StarterCatalog');
   const openPaste = () => navigation.navigate('PasteCatalog');
-  const menuActions: MenuAction[] = [
-    {
-      label: 'Share as text',
-      description: 'Another section can paste it in',
-      icon: 'share',
-      isDisabled: !hasRanks,
-      onPress: () => void share((files) => files.shareText(formatCatalogText(drafts))),
-    },
-    { label: 'Paste a catalog', icon: 'content-paste', onPress: openPaste },
-    { label: 'Add the starter catalog', icon: 'auto-awesome', onPress: openStarter },
-    {
-      label: `Archived (${archivedCount})`,
-      icon: 'inventory-2',
-      isDisabled: archivedCount === 0,
-      onPress: () => setOpenSheet('archive'),
-    },
-  ];
 
   if (isReordering) {
     return (
@@ -95,7 +77,12 @@ export function CatalogEditorScreen({ navigation }: SectionScreenProps<'CatalogE
 
       {edit && <CatalogEditSheet edit={edit} onChange={setEdit} />}
       {openSheet === 'menu' && (
-        <ActionMenu title="Catalog" actions={menuActions} onClose={() => setOpenSheet(null)} />
+        <CatalogMenu
+          onOpenStarter={openStarter}
+          onOpenPaste={openPaste}
+          onOpenArchive={() => setOpenSheet('archive')}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
       {openSheet === 'archive' && <ArchivedItemsSheet onClose={() => setOpenSheet(null)} />}
     </Screen>

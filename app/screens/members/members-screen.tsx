@@ -14,7 +14,7 @@ export function MembersScreen({ navigation }: SectionScreenProps<'Members'>) {
 
   async function openNewCode(youthId: string | null) {
     const { code, expiresAt } = await createInviteCode(youthId);
-    navigation.navigate('InviteCode', { code, expiresAt, youthId });
+    if (navigation.isFocused()) navigation.navigate('InviteCode', { code, expiresAt, youthId });
   }
   const leaderInvitation = useToastAction(() => openNewCode(null));
 

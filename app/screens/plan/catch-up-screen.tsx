@@ -1,6 +1,6 @@
 import type { SectionScreenProps } from '@/app/navigation/routes';
 import { CatchUpForm } from '@/components/group-record/catch-up-form';
-import { UnavailableScreen } from '@/components/plan/unavailable-screen';
+import { UnavailableScreen } from '@/components/shell/unavailable-screen';
 import { listActiveRequirements } from '@/domain/catalog';
 import { useSection } from '@/hooks/use-section';
 

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 
 import type { SectionScreenProps } from '@/app/navigation/routes';
+import { groupByFavorite } from '@/components/lists/favorite-sections';
+import { SegmentedList } from '@/components/lists/segmented-list';
 import { OverdueRow } from '@/components/plan/overdue-row';
-import { SegmentedList } from '@/components/plan/segmented-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { PixelButton } from '@/components/ui/pixel-button';
@@ -17,8 +18,9 @@ export function FollowUpScreen({ navigation }: SectionScreenProps<'FollowUp'>) {
   const view = useSection();
   const today = useToday();
   const intervalText = formatCount(getIntervalDays(view), 'day');
-  const overdueYouth = listOverdueYouth(view, today);
-  const favorites = overdueYouth.filter(({ youth }) => view.favoriteYouthIds.has(youth.id));
+  const sections = groupByFavorite(listOverdueYouth(view, today), ({ youth }) =>
+    view.favoriteYouthIds.has(youth.id),
+  );
   const openMap = useCallback(
     (youthId: string) => navigation.navigate('ProgressMap', { youthId }),
     [navigation],
@@ -39,14 +41,7 @@ export function FollowUpScreen({ navigation }: SectionScreenProps<'FollowUp'>) {
         }
       />
       <SegmentedList
-        sections={[
-          { key: 'favorites', title: 'Favorites', data: favorites },
-          {
-            key: 'others',
-            title: favorites.length > 0 ? 'Everyone else' : undefined,
-            data: overdueYouth.slice(favorites.length),
-          },
-        ]}
+        sections={sections}
         getKey={({ youth }) => youth.id}
         renderRow={(progress, position) => (
           <OverdueRow progress={progress} today={today} position={position} onOpen={openMap} />

@@ -2,16 +2,14 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SectionScreenProps } from '@/app/navigation/routes';
+import { EmptyGrid } from '@/components/grid/empty-grid';
 import { ProgressGrid } from '@/components/grid/progress-grid';
 import { RankChips } from '@/components/plan/rank-chips';
-import { UnavailableScreen } from '@/components/plan/unavailable-screen';
+import { UnavailableScreen } from '@/components/shell/unavailable-screen';
 import { ChipRow } from '@/components/ui/chip-row';
-import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { SPACING } from '@/constants/layout';
 import { listActiveRequirements } from '@/domain/catalog';
 import type { RecordTarget } from '@/domain/commands/record-progress';
@@ -91,23 +89,11 @@ export function GridScreen({ navigation, route }: SectionScreenProps<'Grid'>) {
           }
         />
       ) : (
-        <ScrollContent>
-          {grid.columns.length === 0 ? (
-            <EmptyState
-              illustration="signpost"
-              title={`${rank.name} has no requirements`}
-              message="The coordinator can add them in the Section tab."
-            />
-          ) : (
-            <EmptyState
-              illustration="camp"
-              title={`No one is working on ${rank.name}`}
-              message="Youth of other ranks can work ahead, and it counts when they move up."
-            >
-              <PixelButton label="Show all youth" onPress={() => setIncludesOtherRanks(true)} />
-            </EmptyState>
-          )}
-        </ScrollContent>
+        <EmptyGrid
+          rankName={rank.name}
+          hasRequirements={grid.columns.length > 0}
+          onShowAllYouth={() => setIncludesOtherRanks(true)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { SectionScreenProps } from '@/app/navigation/routes';
 import { GroupRecordForm } from '@/components/group-record/group-record-form';
-import { UnavailableScreen } from '@/components/plan/unavailable-screen';
+import { UnavailableScreen } from '@/components/shell/unavailable-screen';
 import { listPlanRanks } from '@/domain/plan/requirement-needs';
 import { useSection } from '@/hooks/use-section';
 

@@ -1,34 +1,31 @@
 import { useCallback, useState } from 'react';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
+import { SegmentedList } from '@/components/lists/segmented-list';
 import { NeedRow } from '@/components/plan/need-row';
 import { PlanEmptyState } from '@/components/plan/plan-empty-state';
+import { PlanSummary } from '@/components/plan/plan-summary';
 import { RankChips } from '@/components/plan/rank-chips';
-import { SegmentedList } from '@/components/plan/segmented-list';
-import { SummaryCard } from '@/components/plan/summary-card';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { Column } from '@/components/ui/column';
 import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/tab-header';
-import { getIntervalDays, listOverdueYouth, listReadyYouth } from '@/domain/plan/follow-up';
+import { listReadyYouth } from '@/domain/plan/follow-up';
 import { listMostNeeded, listPlanRanks } from '@/domain/plan/requirement-needs';
-import { formatCount } from '@/domain/text';
 import { useSection } from '@/hooks/use-section';
-import { useToday } from '@/hooks/use-today';
 
 export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
   const view = useSection();
-  const today = useToday();
   const [rankId, setRankId] = useState<string | null>(null);
   const ranks = listPlanRanks(view);
   const rank = ranks.find(({ id }) => id === rankId) ?? null;
   const hasYouth = view.activeYouth.length > 0;
   const readyCount = listReadyYouth(view).length;
 
+  const openReady = () => navigation.navigate('ReadyToPromote');
   const openGroupRecord = useCallback(
     (requirementId: string) => navigation.navigate('GroupRecord', { requirementId }),
     [navigation],
@@ -62,22 +59,11 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
             <SyncBanner onOpenNotSent={() => navigation.navigate('NotSent')} />
             {hasYouth && (
               <>
-                <Row align="stretch">
-                  <SummaryCard
-                    count={readyCount}
-                    label="Ready to promote"
-                    icon="military-tech"
-                    tone="yellow"
-                    onPress={() => navigation.navigate('ReadyToPromote')}
-                  />
-                  <SummaryCard
-                    count={listOverdueYouth(view, today).length}
-                    label={`No record in ${formatCount(getIntervalDays(view), 'day')}`}
-                    icon="hourglass-bottom"
-                    tone="red"
-                    onPress={() => navigation.navigate('FollowUp')}
-                  />
-                </Row>
+                <PlanSummary
+                  readyCount={readyCount}
+                  onOpenReady={openReady}
+                  onOpenFollowUp={() => navigation.navigate('FollowUp')}
+                />
                 <ChipRow>
                   <Chip label="Most needed" isSelected={!rank} onPress={() => setRankId(null)} />
                   <RankChips ranks={ranks} selectedRankId={rank?.id} onSelect={setRankId} />
@@ -92,7 +78,7 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>) {
             readyCount={readyCount}
             onOpenCatalog={() => navigation.navigate('CatalogEditor')}
             onAddYouth={() => navigation.navigate('YouthForm')}
-            onOpenReady={() => navigation.navigate('ReadyToPromote')}
+            onOpenReady={openReady}
           />
         }
         sections={[{ key: 'needs', data: hasYouth ? listMostNeeded(view, rank) : [] }]}

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import type { SectionScreenProps } from '@/app/navigation/routes';
+import { SegmentedList } from '@/components/lists/segmented-list';
 import { ReadyRow } from '@/components/plan/ready-row';
-import { SegmentedList } from '@/components/plan/segmented-list';
 import { PromotionCelebration } from '@/components/progress/promotion-celebration';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PixelButton } from '@/components/ui/pixel-button';

@@ -12,6 +12,7 @@ import { sectionNameSchema, sectionTypeSchema } from '@/domain/fields';
 import { SECTION_TYPE_LABELS } from '@/domain/labels';
 import { useServices } from '@/hooks/use-services';
 import { useSingleFieldForm } from '@/hooks/use-single-field-form';
+import { useStepBack } from '@/hooks/use-step-back';
 import { useWaitUntilJoined } from '@/hooks/use-wait-until-joined';
 
 const STEP_COUNT = 2;
@@ -29,16 +30,14 @@ export function CreateSectionScreen({ navigation }: RootScreenProps<'CreateSecti
       await waitUntilJoined(sectionId);
     },
   });
-  useOpenJoinedSection(sectionId, form.isDirty);
+  useStepBack(type !== null, () => setType(null));
+  useOpenJoinedSection(sectionId, type === null && form.isDirty);
+  const goBack = () => navigation.goBack();
 
   const connectionNotice = <ConnectionNotice message="Creating a section needs a connection." />;
   if (!type) {
     return (
-      <StepScreen
-        step={{ number: 1, count: STEP_COUNT }}
-        title="What do you run?"
-        onBack={() => navigation.goBack()}
-      >
+      <StepScreen step={{ number: 1, count: STEP_COUNT }} title="What do you run?" onBack={goBack}>
         {connectionNotice}
         <SectionTypeChoices onChoose={setType} />
       </StepScreen>
@@ -49,7 +48,7 @@ export function CreateSectionScreen({ navigation }: RootScreenProps<'CreateSecti
       step={{ number: 2, count: STEP_COUNT }}
       title={`Name your ${type}`}
       description="Leaders and youth see this name. You can change it later."
-      onBack={() => setType(null)}
+      onBack={goBack}
       footer={
         <PixelButton label="Create section" isBusy={form.isSubmitting} onPress={form.submit} />
       }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SignInScreenProps } from '@/app/navigation/routes';
 import { WelcomeScene } from '@/components/art/welcome-scene';
@@ -6,6 +6,7 @@ import { SignInNotice } from '@/components/sign-in/sign-in-notice';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/column';
 import { Footer } from '@/components/ui/footer';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
@@ -26,9 +27,9 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
 
   return (
     <Screen isFullBleed>
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={styles.content}
       >
         <WelcomeScene />
@@ -51,7 +52,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
             We’ll email you a 6-digit code. No password.
           </AppText>
         </Footer>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet, View, type SectionListProps } from 'react-native';
+import { SectionList, StyleSheet, type SectionListProps } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/sync-refresh-control';
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/card-segment';
-import { GroupLabel } from '@/components/ui/group-label';
+import { ListSectionHeader, type ListSection } from '@/components/ui/list-section';
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
-interface ListSection<Item> {
-  key: string;
-  title?: string;
-  data: readonly Item[];
-}
-
 interface SegmentedListProps<Item> extends Pick<
   SectionListProps<Item>,
-  'ListHeaderComponent' | 'ListEmptyComponent'
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'initialNumToRender' | 'windowSize'
 > {
   /** Empty sections are omitted. */
   sections: readonly ListSection<Item>[];
@@ -37,11 +31,10 @@ export function SegmentedList<Item>({
       sections={sections.filter(({ data }) => data.length > 0)}
       keyExtractor={getKey}
       stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      renderSectionHeader={({ section: { title } }) =>
-        title ? <GroupLabel isListHeader>{title}</GroupLabel> : <View style={styles.spacer} />
-      }
+      renderSectionHeader={({ section }) => <ListSectionHeader title={section.title} />}
       renderItem={({ item, index, section }) =>
         renderRow(item, getSegmentPosition(index, section.data.length))
       }
@@ -51,5 +44,4 @@ export function SegmentedList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  spacer: { height: SPACING.sm },
 });
