@@ -31,7 +31,11 @@ export function DevApp({
 
   return (
     <View style={styles.root}>
-      <App services={services} datePicker={adapters.datePicker} />
+      <App
+        services={services}
+        datePicker={adapters.datePicker}
+        setNativeColorScheme={adapters.setNativeColorScheme}
+      />
       {isPanelVisible && (
         <DevPanel
           renderSections={(closePanel) => (

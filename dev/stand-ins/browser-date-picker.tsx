@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 /** Replaces the native picker, which renders nothing in a browser, with an HTML input. */
 export function BrowserDatePicker(props: DatePickerProps) {
-  const { mode, title, minDate, maxDate, onConfirm, onCancel } = props;
+  const { mode, title, maxDate, onConfirm, onCancel } = props;
   const { scheme } = useTheme();
   const [selection, setSelection] = useState({ value: props.value, isValid: true });
   const confirmSelection = () => selection.isValid && onConfirm(selection.value);
@@ -24,7 +24,6 @@ export function BrowserDatePicker(props: DatePickerProps) {
           required
           aria-label={mode === 'date' ? 'Selected date' : 'Selected time'}
           type={mode}
-          min={minDate}
           max={maxDate}
           value={selection.value}
           onChange={({ target }) =>

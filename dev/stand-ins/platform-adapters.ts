@@ -5,6 +5,7 @@ import {
   getReactNativePersistence,
   type Persistence,
 } from 'firebase/auth';
+import { Appearance } from 'react-native';
 
 import { NativeDatePicker } from '@/components/ui/native-date-picker';
 import type { DatePickerComponent } from '@/contexts/date-picker-context';
@@ -21,6 +22,7 @@ export interface PlatformAdapters {
   serverHost: string;
   authPersistence: Persistence;
   datePicker: DatePickerComponent;
+  setNativeColorScheme: typeof Appearance.setColorScheme;
   /** Replacements for the device dependencies that this platform lacks. */
   standIns: Partial<Dependencies>;
 }
@@ -30,6 +32,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     serverHost: Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST,
     authPersistence: getReactNativePersistence(AsyncStorage),
     datePicker: NativeDatePicker,
+    setNativeColorScheme: Appearance.setColorScheme,
     standIns: {},
   };
 }
@@ -39,6 +42,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     serverHost: window.location.hostname,
     authPersistence: browserLocalPersistence,
     datePicker: BrowserDatePicker,
+    setNativeColorScheme: () => {},
     standIns: { files: browserFileGateway, notifier: new MemoryNotifier() },
   };
 }
