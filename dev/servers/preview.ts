@@ -29,8 +29,8 @@ export async function startPreview(context: ScriptContext, { hostType, stdio }: 
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
-        // Skips the download of the desktop debugger and the announcement on the local network.
-        EXPO_UNSTABLE_HEADLESS: '1',
+        // Skips the download of the desktop debugger, but also hides the QR code that a phone needs.
+        EXPO_UNSTABLE_HEADLESS: hostType === 'lan' ? '0' : '1',
       },
     },
   );
