@@ -22,7 +22,16 @@ const IO_IMPORTS = {
   regex: '^(node:|expo|firebase|react-native|@react-native)',
   message: 'domain/ performs no I/O.',
 };
-const RESTRICTED_PACKAGES = { services: [REACT_IMPORTS], domain: [REACT_IMPORTS, IO_IMPORTS] };
+const ALIAS_MESSAGE = 'Import other directories through "@/".';
+const PARENT_IMPORTS = { regex: '(^|/)\\.\\.(/|$)', message: ALIAS_MESSAGE };
+const RELATIVE_IMPORTS = { regex: '^\\.', message: ALIAS_MESSAGE };
+const RESTRICTED_IMPORTS = {
+  services: [REACT_IMPORTS],
+  domain: [REACT_IMPORTS, IO_IMPORTS],
+  'index.ts': [RELATIVE_IMPORTS],
+};
+/** `no-restricted-imports` does not see `import()`. */
+const DYNAMIC_IMPORTS = { selector: 'ImportExpression', message: 'Use a static import.' };
 
 function restrictImports(files, layer, allowedLayers) {
   const layerPatterns = LAYERS.filter(
@@ -32,21 +41,30 @@ function restrictImports(files, layer, allowedLayers) {
     message: `${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
     allowTypeImports: layer === 'app' && name === 'services',
   }));
-  const parentPattern = { regex: '^\\.\\./', message: 'Import other directories through "@/".' };
-  const patterns = [...layerPatterns, parentPattern, ...(RESTRICTED_PACKAGES[layer] ?? [])];
-  return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
+  const patterns = [...layerPatterns, PARENT_IMPORTS, ...(RESTRICTED_IMPORTS[layer] ?? [])];
+  return {
+    files,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+      'no-restricted-syntax': ['error', DYNAMIC_IMPORTS],
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+    },
+  };
 }
 
 module.exports = defineConfig([
   globalIgnores(['dist/', 'functions/lib/', '**/.expo/', 'dev/.data/', 'ios/', 'android/']),
   expoConfig,
-  { linterOptions: { noInlineConfig: true } },
+  { linterOptions: { noInlineConfig: true }, settings: { 'import/internal-regex': '^@/' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['__tests__/**'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
-      ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((c) => c.rules)),
+      ...Object.assign(
+        {},
+        ...typescriptEslint.configs.recommendedTypeChecked.map(({ rules }) => rules),
+      ),
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-misused-promises': [
