@@ -1,8 +1,8 @@
-import { listActiveRequirements, type Catalog } from './catalog';
+import { isRankNameTaken, listActiveRequirements, type Catalog } from './catalog';
 import type { Rank, Requirement } from './documents';
 import { rankNameSchema } from './fields';
+import { listYouthInRank } from './plan/requirement-needs';
 import type { SectionView } from './section-view';
-import { foldText } from './text';
 
 export interface RankOutline {
   rank: Rank;
@@ -11,11 +11,11 @@ export interface RankOutline {
   youthCount: number;
 }
 
-export function listRankOutlines({ catalog, activeYouth }: SectionView): RankOutline[] {
-  return catalog.activeRanks.map((rank) => ({
+export function listRankOutlines(view: SectionView): RankOutline[] {
+  return view.catalog.activeRanks.map((rank) => ({
     rank,
-    requirements: listActiveRequirements(catalog, rank.id),
-    youthCount: activeYouth.filter(({ currentRankId }) => currentRankId === rank.id).length,
+    requirements: listActiveRequirements(view.catalog, rank.id),
+    youthCount: listYouthInRank(view, rank.id).length,
   }));
 }
 
@@ -28,11 +28,9 @@ export function listArchivedItems(catalog: Catalog): (Rank | Requirement)[] {
   );
 }
 
-/** Rosters and catalog text identify a rank by its name, so active ranks do not share one. */
 export function createUniqueRankNameSchema(catalog: Catalog, renamedRankId?: string) {
-  const otherRanks = catalog.activeRanks.filter(({ id }) => id !== renamedRankId);
   return rankNameSchema.refine(
-    (name) => otherRanks.every((rank) => foldText(rank.name) !== foldText(name)),
+    (name) => !isRankNameTaken(catalog, name, renamedRankId),
     'There is already a rank with this name',
   );
 }

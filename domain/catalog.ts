@@ -1,6 +1,6 @@
 import { groupBy, indexById } from './collections';
 import type { Rank, Requirement } from './documents';
-import { compareCodeUnits } from './text';
+import { compareCodeUnits, foldText } from './text';
 
 /** A section's ranks and requirements, indexed. Every list is in catalog order. */
 export interface Catalog {
@@ -46,4 +46,11 @@ export function listActiveRequirements(catalog: Catalog, rankId: string): readon
 /** Returns the first active rank after `rank`, or null if `rank` is the last. */
 export function findNextRank(catalog: Catalog, rank: Rank): Rank | null {
   return catalog.activeRanks.find((candidate) => compareCatalogOrder(candidate, rank) > 0) ?? null;
+}
+
+/** Rosters and catalog text identify a rank by its name, so active ranks do not share one. */
+export function isRankNameTaken(catalog: Catalog, name: string, ignoredRankId?: string): boolean {
+  return catalog.activeRanks.some(
+    (rank) => rank.id !== ignoredRankId && foldText(rank.name) === foldText(name),
+  );
 }

@@ -31,6 +31,7 @@ const ERROR_MESSAGES = {
   promotion_not_allowed: 'This youth is not ready for the next rank.',
   undo_not_allowed: 'This can no longer be undone.',
   rank_in_use: 'Youth are working on this rank. Move them to another rank first.',
+  rank_name_taken: 'Another rank has this name. Rename that one, then restore this one.',
 } as const;
 
 export type ErrorReason = keyof typeof ERROR_MESSAGES;

@@ -15,7 +15,7 @@ export const MAX_LENGTH = {
   note: 500,
 } as const;
 
-export const MIN_SECTION_NAME_LENGTH = 3;
+const MIN_SECTION_NAME_LENGTH = 3;
 export const MIN_AGE = 5;
 export const MAX_AGE = 30;
 export const SIGN_IN_CODE_LENGTH = 6;

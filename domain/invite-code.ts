@@ -7,7 +7,7 @@ export const INVITE_CODE_LENGTH = 8;
 export const INVITE_CODE_LIFETIME_MS = 7 * DAY_MS;
 
 /** Omits 0, O, 1 and I. The length divides 256, so a random byte selects without bias. */
-export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
 /** A code as typed: case, white space and dashes are ignored. */
 export const typedInviteCodeSchema = z

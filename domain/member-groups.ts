@@ -15,7 +15,7 @@ export type MemberItem = { key: string } & (
   | { type: 'youth'; access: YouthAccess }
 );
 
-export interface MemberGroup {
+interface MemberGroup {
   key: string;
   title: string;
   data: MemberItem[];

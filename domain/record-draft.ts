@@ -19,7 +19,7 @@ export function createRecordDraftSchema(today: IsoDate) {
   });
 }
 
-export type RecordDraft = z.output<ReturnType<typeof createRecordDraftSchema>>;
+type RecordDraft = z.output<ReturnType<typeof createRecordDraftSchema>>;
 
 export function isDoneByOtherUser(record: ProgressRecord, userId: string): boolean {
   return record.state === 'done' && record.completedByUserId !== userId;

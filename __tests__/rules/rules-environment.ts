@@ -10,7 +10,7 @@ import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '@/dev/servers/environments';
 
 export const ADULTS = ['coordinator', 'leader', 'otherLeader'];
 export const MEMBERS = [...ADULTS, 'youth', 'otherYouth'];
-export const ACTORS = [...MEMBERS, 'removedLeader', 'otherCoordinator', 'stranger', 'signedOut'];
+const ACTORS = [...MEMBERS, 'removedLeader', 'otherCoordinator', 'stranger', 'signedOut'];
 
 /** Resolves to "allowed" or "denied". Any other error rejects. */
 export async function getOutcome(request) {

@@ -4,7 +4,7 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '@/dev/servers/environments';
 
 /** "down" fails requests at once. "dead" accepts connections and forwards nothing. */
-export type LinkState = 'up' | 'down' | 'dead';
+type LinkState = 'up' | 'down' | 'dead';
 
 function trackSocket(socket: Socket, sockets: Set<Socket>) {
   sockets.add(socket);

@@ -8,6 +8,9 @@ import { buildSectionView } from '@/domain/section-view';
 import { getRecord } from '@/domain/youth-progress';
 import { applyConfirmedWrites } from '@/services/storage/shards';
 
+/** The date on which the clock of a `TestSection` starts. */
+export const TODAY = '2027-01-11';
+
 const SECTION = {
   id: 'section',
   name: '1st Lakeside Troop',
@@ -38,10 +41,13 @@ const DEFAULT_CATALOG = {
 
 /** A section in memory, on which commands run without I/O. Each save advances `now` by 1 s. */
 export class TestSection {
-  now = new Date(2027, 0, 11, 19).getTime();
+  now = new Date(`${TODAY}T19:00`).getTime();
   writes = [];
 
-  constructor(titlesByRankName: Record<string, string[]> = DEFAULT_CATALOG) {
+  constructor(
+    titlesByRankName: Record<string, string[]> = DEFAULT_CATALOG,
+    private readonly sectionFields = {},
+  ) {
     const drafts = Object.entries(titlesByRankName).map(([name, requirementTitles]) => ({
       name,
       requirementTitles,
@@ -58,7 +64,7 @@ export class TestSection {
     const listHistory = (collection, youthId) =>
       listDocuments(collection).filter((entry) => entry.youthId === youthId);
     return buildSectionView({
-      section: SECTION,
+      section: { ...SECTION, ...this.sectionFields },
       membership: MEMBERS.find((member) => member.userId === userId),
       members: MEMBERS,
       favorites: listDocuments('favorites'),

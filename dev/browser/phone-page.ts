@@ -3,7 +3,7 @@ import type { Browser, Page } from 'playwright-core';
 import type { PreviewOptions } from '@/dev/automation';
 import { PREVIEW_URL, type Environment } from '@/dev/servers/environments';
 
-export const PHONE_MODELS = {
+const PHONE_MODELS = {
   390: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   320: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };

@@ -16,7 +16,7 @@ import type { NamedScenario } from './load-scenarios';
 /** Long enough for a screen transition or a sheet to finish. */
 const TRANSITION_DURATION_MS = 600;
 
-export interface RunOptions {
+interface RunOptions {
   browser: Browser;
   adminApp: App;
   themes: ('light' | 'dark')[];

@@ -13,7 +13,7 @@ import type { Accounts } from './accounts';
 import { addMembership, type SeededSection } from './add-section';
 import { getCyclicItem, type SectionBuilder } from './section-builder';
 
-export interface TroopContext {
+interface TroopContext {
   builder: SectionBuilder;
   troop: SeededSection;
   accounts: Accounts;

@@ -15,7 +15,7 @@ const DONE_NOTES = [
 ];
 const IN_PROGRESS_NOTES = ['Needs one more try', null, 'Halfway there. Finish next meeting.'];
 
-export interface HistoryOptions {
+interface HistoryOptions {
   youthId: string;
   youthIndex: number;
   ranks: SeededRank[];

@@ -4,8 +4,8 @@ import { MAX_LENGTH, rankNameSchema, requirementTitleSchema } from '@/domain/fie
 import { readCatalogLines, type CatalogLine } from './catalog-line';
 import { classifyLines, type LineRole } from './classify-lines';
 
-export const MAX_CATALOG_TEXT_LENGTH = 130_000;
-export const MAX_CATALOG_LINE_COUNT = 1000;
+const MAX_CATALOG_TEXT_LENGTH = 130_000;
+const MAX_CATALOG_LINE_COUNT = 1000;
 
 const MESSAGES = {
   empty: 'Paste a rank on one line, with its requirements listed under it.',

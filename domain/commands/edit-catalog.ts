@@ -1,9 +1,10 @@
-import { listActiveRequirements } from '@/domain/catalog';
+import { isRankNameTaken, listActiveRequirements } from '@/domain/catalog';
 import { getRequired } from '@/domain/collections';
 import type { Rank, Requirement } from '@/domain/documents';
 import { AppError } from '@/domain/errors';
 import { rankNameSchema, requirementTitleSchema } from '@/domain/fields';
 import { getNextUpdatedAt } from '@/domain/history';
+import { listYouthInRank } from '@/domain/plan/requirement-needs';
 import type { DocumentWrite, FieldsOf, SetWrite } from '@/domain/writes';
 
 import { assertCoordinator, type Command, type CommandContext } from './command';
@@ -146,8 +147,11 @@ export function moveRequirement(requirementId: string, direction: MoveDirection)
 
 export function setRankArchived(rankId: string, archived: boolean): Command {
   return (context) => {
-    const isInUse = context.view.activeYouth.some(({ currentRankId }) => currentRankId === rankId);
-    if (archived && isInUse) throw new AppError('rank_in_use');
+    const { view } = context;
+    const { name } = getRequired(view.catalog.rankById, rankId);
+    if (archived && listYouthInRank(view, rankId).length > 0) throw new AppError('rank_in_use');
+    if (!archived && isRankNameTaken(view.catalog, name, rankId))
+      throw new AppError('rank_name_taken');
     return mergeItem('ranks', rankId, { archived })(context);
   };
 }

@@ -27,13 +27,13 @@ export interface FeedFilter {
   authorId?: string;
 }
 
-export interface Feed {
+interface Feed {
   /** Newest first. */
   items: FeedItem[];
   hasMore: boolean;
 }
 
-export interface FeedDay {
+interface FeedDay {
   date: IsoDate;
   items: FeedItem[];
 }

@@ -7,7 +7,7 @@ import { getFullName } from '@/domain/text';
 import { getRankName, type FeedItem, type GroupItem, type RecordItem } from './feed-item';
 
 /** "Amara Diallo", "finished", "Tie a bowline". The subject and object are shown in bold. */
-export interface Sentence {
+interface Sentence {
   subject: string;
   verb: string;
   object: string;

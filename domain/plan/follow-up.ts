@@ -1,6 +1,6 @@
 import { addDaysToDate, parseIsoDate } from '@/domain/dates';
 import type { IsoDate } from '@/domain/documents';
-import { createDefaultReminderSetting } from '@/domain/reminders/reminder-setting';
+import { getReminderOptions } from '@/domain/reminders/reminder-setting';
 import type { SectionView } from '@/domain/section-view';
 import type { YouthProgress } from '@/domain/youth-progress';
 
@@ -10,7 +10,7 @@ export function listReadyYouth(view: SectionView): YouthProgress[] {
 
 /** Returns the signed-in user's reminder interval for the section. */
 export function getIntervalDays(view: SectionView): number {
-  return (view.reminderSetting ?? createDefaultReminderSetting('UTC')).intervalDays;
+  return getReminderOptions(view).intervalDays;
 }
 
 /**

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { SectionView } from '@/domain/section-view';
 import type { FieldsOf } from '@/domain/writes';
 
-export type ReminderSettingFields = FieldsOf<'reminderSettings'>;
+type ReminderSettingFields = FieldsOf<'reminderSettings'>;
 
 /** The part of a setting that the user chooses. */
 export type ReminderOptions = Omit<ReminderSettingFields, 'timeZone'>;

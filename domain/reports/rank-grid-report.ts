@@ -2,6 +2,7 @@ import { listActiveRequirements } from '@/domain/catalog';
 import { getRequired } from '@/domain/collections';
 import { assertAdult } from '@/domain/commands/command';
 import type { IsoDate, Requirement } from '@/domain/documents';
+import { listYouthInRank } from '@/domain/plan/requirement-needs';
 import type { SectionView } from '@/domain/section-view';
 import { formatCount, getFullName } from '@/domain/text';
 import { getRecord, type YouthProgress } from '@/domain/youth-progress';
@@ -74,9 +75,10 @@ export function createRankGridReport(
   assertAdult(view);
   const rank = getRequired(view.catalog.rankById, rankId);
   const requirements = listActiveRequirements(view.catalog, rankId);
-  const rows = view.activeYouth
-    .filter(({ currentRankId }) => currentRankId === rankId)
-    .map((progress) => ({ name: getFullName(progress.youth), progress }));
+  const rows = listYouthInRank(view, rankId).map((progress) => ({
+    name: getFullName(progress.youth),
+    progress,
+  }));
   const subtitle = `${view.section.name} · ${rows.length} youth · ${formatCount(requirements.length, 'requirement')}`;
 
   const pages = paginateGrid(requirements, rows);

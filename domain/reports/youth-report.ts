@@ -1,7 +1,8 @@
 import { listActiveRequirements } from '@/domain/catalog';
 import { getRequired } from '@/domain/collections';
-import type { IsoDate, Rank, Requirement } from '@/domain/documents';
+import type { IsoDate, Requirement } from '@/domain/documents';
 import { PATROL_LABELS, PROGRESS_STATE_LABELS } from '@/domain/labels';
+import { listStages, type Stage } from '@/domain/rank-stages';
 import type { SectionView } from '@/domain/section-view';
 import { getFullName } from '@/domain/text';
 import { getRankProgress, getRecord, type YouthProgress } from '@/domain/youth-progress';
@@ -30,27 +31,25 @@ const STYLES = `
   .note bdi { white-space: pre-wrap; }
 `;
 
-type RankStatus = 'Passed' | 'Working on it' | 'Finished' | 'Still ahead';
-
-function getRankStatus(view: SectionView, progress: YouthProgress, rank: Rank): RankStatus {
-  if (rank.id === progress.currentRankId) return progress.isFinished ? 'Finished' : 'Working on it';
-  const rankIds = view.catalog.allRanks.map(({ id }) => id);
-  const isPassed = rankIds.indexOf(rank.id) < rankIds.indexOf(progress.currentRankId);
-  return isPassed ? 'Passed' : 'Still ahead';
+function describeStage(progress: YouthProgress, stage: Stage): string {
+  if (stage.status === 'upcoming') return 'Still ahead';
+  if (stage.status === 'current') {
+    const { percent } = progress.currentRankProgress;
+    if (progress.isFinished) return 'Finished';
+    return percent === null ? 'Working on it' : `Working on it · ${percent}%`;
+  }
+  const promotion = progress.appliedRankChanges
+    .filter(({ changeType, fromRankId }) => changeType === 'promotion' && fromRankId === stage.id)
+    .at(-1);
+  return promotion ? `Passed ${formatReportDate(promotion.date)}` : 'Passed';
 }
 
-function renderStage(view: SectionView, progress: YouthProgress, rank: Rank): Markup {
-  const status = getRankStatus(view, progress, rank);
+function renderStage(view: SectionView, progress: YouthProgress, stage: Stage): Markup {
   const percent =
-    status === 'Passed' ? 100 : getRankProgress(progress, view.catalog, rank.id).percent;
-  const showsPercent = status === 'Working on it' && percent !== null;
-  const promotion = progress.appliedRankChanges
-    .filter(({ changeType, fromRankId }) => changeType === 'promotion' && fromRankId === rank.id)
-    .at(-1);
-  const passedOn = status === 'Passed' && promotion ? ` ${formatReportDate(promotion.date)}` : '';
-  return html`<div class="stage ${rank.id === progress.currentRankId && 'current'}">
-    <b><bdi>${rank.name}</bdi></b>
-    <p class="muted">${status}${passedOn}${showsPercent && ` · ${percent}%`}</p>
+    stage.status === 'passed' ? 100 : getRankProgress(progress, view.catalog, stage.id).percent;
+  return html`<div class="stage ${stage.status}">
+    <b><bdi>${stage.name}</bdi></b>
+    <p class="muted">${describeStage(progress, stage)}</p>
     <div class="bar"><div style="width: ${percent ?? 0}%"></div></div>
   </div>`;
 }
@@ -66,15 +65,15 @@ function renderRequirement(progress: YouthProgress, { id, title }: Requirement):
   </tr>`;
 }
 
-function renderRankTable(view: SectionView, progress: YouthProgress, rank: Rank): Markup {
-  const { doneCount, requirementCount } = getRankProgress(progress, view.catalog, rank.id);
-  const requirements = listActiveRequirements(view.catalog, rank.id);
+function renderRankTable(view: SectionView, progress: YouthProgress, stage: Stage): Markup {
+  const { doneCount, requirementCount } = getRankProgress(progress, view.catalog, stage.id);
+  const requirements = listActiveRequirements(view.catalog, stage.id);
   const summary =
     requirementCount > 0 ? `${doneCount} of ${requirementCount} done` : 'No requirements';
   return html`<table>
     <thead>
       <tr>
-        <th colspan="2"><bdi>${rank.name}</bdi></th>
+        <th colspan="2"><bdi>${stage.name}</bdi></th>
         <th class="status">${summary}</th>
       </tr>
     </thead>
@@ -87,24 +86,24 @@ function renderRankTable(view: SectionView, progress: YouthProgress, rank: Rank)
 /** Lists the current rank first, then each other rank in which the youth has a record. */
 export function createYouthReport(view: SectionView, youthId: string, today: IsoDate): HtmlReport {
   const progress = getRequired(view.youthById, youthId);
-  const { youth, currentRank } = progress;
+  const { youth, currentRankId } = progress;
   const fullName = getFullName(youth);
   const patrol = youth.patrolName && ` · ${PATROL_LABELS[view.section.type]}: ${youth.patrolName}`;
 
-  const ranks = view.catalog.allRanks.filter((rank) => !rank.archived || rank === currentRank);
-  const hasRecord = (rank: Rank) =>
-    listActiveRequirements(view.catalog, rank.id).some(({ id }) => {
+  const stages = listStages(view.catalog, getRequired(view.catalog.rankById, currentRankId));
+  const hasRecord = (stage: Stage) =>
+    listActiveRequirements(view.catalog, stage.id).some(({ id }) => {
       const { state, note } = getRecord(progress, id);
       return state !== 'not_started' || note !== '';
     });
-  const listedRanks = [
-    ...ranks.filter((rank) => rank === currentRank),
-    ...ranks.filter((rank) => rank !== currentRank && hasRecord(rank)),
+  const listedStages = [
+    ...stages.filter(({ status }) => status === 'current'),
+    ...stages.filter((stage) => stage.status !== 'current' && hasRecord(stage)),
   ];
 
   const body = html`${renderHeader(fullName, view.section.name + patrol, today)}
-    <div class="trail">${ranks.map((rank) => renderStage(view, progress, rank))}</div>
-    ${listedRanks.map((rank) => renderRankTable(view, progress, rank))}`;
+    <div class="trail">${stages.map((stage) => renderStage(view, progress, stage))}</div>
+    ${listedStages.map((stage) => renderRankTable(view, progress, stage))}`;
   return {
     fileName: createFileName(fullName, `progress-${today}.pdf`),
     html: renderDocument(fullName, STYLES, body),

@@ -24,7 +24,7 @@ export interface ImportAnswers extends ParseAnswers {
 }
 
 /** A rank of `newRanks` is not stored yet, and uses its name as its id. */
-export type RankOption = Pick<Rank, 'id' | 'name'>;
+type RankOption = Pick<Rank, 'id' | 'name'>;
 
 export interface NameSplitQuestion {
   step: 'name_split';
@@ -53,7 +53,7 @@ export interface ImportPreview {
   skipped: SkippedRow[];
 }
 
-export type ImportStep =
+type ImportStep =
   ParseQuestion | NameSplitQuestion | { step: 'empty_catalog' } | RankQuestion | ImportPreview;
 
 function findNameSplitQuestion(rows: readonly RosterRow[]): NameSplitQuestion | null {

@@ -46,7 +46,7 @@ export interface ParseAnswers {
 export type ParseQuestion =
   { step: 'columns'; columns: ColumnMatch } | ({ step: 'date_order' } & DateOrderQuestion);
 
-export interface ParsedRoster {
+interface ParsedRoster {
   step: 'parsed';
   youth: RosterRow[];
   skipped: SkippedRow[];

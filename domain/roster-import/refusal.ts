@@ -12,7 +12,7 @@ export const REFUSAL_MESSAGES = {
   unclosed_quote: 'A quotation mark (") is out of place. Remove it, then try again.',
 } as const;
 
-export type RefusalReason = keyof typeof REFUSAL_MESSAGES;
+type RefusalReason = keyof typeof REFUSAL_MESSAGES;
 
 export interface Refusal {
   status: 'refused';

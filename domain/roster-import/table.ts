@@ -7,7 +7,7 @@ export interface TableRow {
 }
 
 /** A header and the rows under it. Some exports stack several, such as adults and then youth. */
-export interface TableBlock {
+interface TableBlock {
   /** Empty when no header was recognized. */
   headings: readonly string[];
   columns: ColumnMatch;

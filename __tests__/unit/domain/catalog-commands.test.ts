@@ -69,3 +69,11 @@ test('a leader cannot edit the catalog', () => {
     'not_coordinator',
   );
 });
+
+test('a rank is not restored while another rank has its name', () => {
+  const rankId = section.getRankId('Voyager');
+  section.save(setRankArchived(rankId, true));
+  section.save(renameRank(section.getRankId('Pathfinder'), 'VOYAGER'));
+
+  expect(() => section.save(setRankArchived(rankId, false))).toThrow('rank_name_taken');
+});

@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
 
+import { TestSection } from '@/__tests__/support/test-section';
 import { formatCatalogText, listRankDrafts } from '@/domain/catalog-text/format-catalog';
 import { importCatalog } from '@/domain/catalog-text/import-catalog';
 import { parseCatalogText } from '@/domain/catalog-text/parse-catalog';
 import { STARTER_CATALOGS } from '@/domain/starter-catalogs';
-
-import { createSectionFixture } from './section-fixture';
 
 const RANKS = [
   { name: 'Bronze', requirementTitles: ['Tie a knot', 'Swim'] },
@@ -77,16 +76,14 @@ describe('formatting', () => {
 
 describe('importing', () => {
   test.each(Object.entries(STARTER_CATALOGS))('the %s starter is stored whole', (_, ranks) => {
-    const section = createSectionFixture({ ranks: [] });
-    section.runCommand(importCatalog(ranks));
+    const section = new TestSection({});
+    section.save(importCatalog(ranks));
     expect(listRankDrafts(section.getView().catalog)).toEqual(ranks);
   });
 
   test('adds only what the catalog lacks', () => {
-    const section = createSectionFixture({
-      ranks: [{ name: 'BRONZE', requirementTitles: ['swim'] }],
-    });
-    section.runCommand(importCatalog([...RANKS, ...RANKS]));
+    const section = new TestSection({ BRONZE: ['swim'] });
+    section.save(importCatalog([...RANKS, ...RANKS]));
     expect(listRankDrafts(section.getView().catalog)).toEqual([
       { name: 'BRONZE', requirementTitles: ['swim', 'Tie a knot'] },
       RANKS[1],
@@ -94,7 +91,7 @@ describe('importing', () => {
   });
 
   test('is for the coordinator only', () => {
-    const view = createSectionFixture({ role: 'leader' }).getView();
+    const view = new TestSection().getView('A');
     expect(() => importCatalog(RANKS)({ view })).toThrow('not_coordinator');
   });
 });

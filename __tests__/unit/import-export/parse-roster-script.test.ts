@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-import { TODAY } from './section-fixture';
+import { TODAY } from '@/__tests__/support/test-section';
 
 function runScript(fileName) {
   const scriptArguments = [`__tests__/fixtures/rosters/${fileName}`, '--today', TODAY];

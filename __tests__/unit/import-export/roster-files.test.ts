@@ -3,10 +3,9 @@ import { join } from 'node:path';
 
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
+import { TODAY } from '@/__tests__/support/test-section';
 import { parseRosterRows } from '@/domain/roster-import/parse-rows';
 import { readRosterFile, readRosterText } from '@/domain/roster-import/read-roster';
-
-import { TODAY } from './section-fixture';
 
 // The build that phones load. Its asynchronous functions need `Worker`, which Node also lacks.
 jest.mock('fflate', () => jest.requireActual('fflate/browser'));

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { TestSection, TODAY } from '@/__tests__/support/test-section';
 import { setRankArchived } from '@/domain/commands/edit-catalog';
 import { setYouthArchived } from '@/domain/commands/edit-roster';
 import { createRosterCsv } from '@/domain/reports/roster-csv';
@@ -8,8 +9,6 @@ import { importYouth, listImportCommands } from '@/domain/roster-import/import-y
 import { readRosterText } from '@/domain/roster-import/read-roster';
 import { listColumns } from '@/domain/roster-import/table';
 
-import { createSectionFixture, TODAY } from './section-fixture';
-
 const HEADER = 'First name,Last name,Birth date,Rank\n';
 const UNKNOWN_RANK_TEXT = `${HEADER}Ivy,Park,2015-01-01,Eagle\nKai,Ito,2015-01-01,EAGLE`;
 
@@ -17,17 +16,13 @@ function getStep(section, text, answers = {}) {
   return getImportStep(readRosterText(text).tables[0], answers, section.getView(), TODAY);
 }
 
-const getRankId = (section, index) => section.getView().catalog.activeRanks[index].id;
-
 describe('questions', () => {
   test('a section needs a rank first', () => {
-    expect(getStep(createSectionFixture({ ranks: [] }), UNKNOWN_RANK_TEXT).step).toBe(
-      'empty_catalog',
-    );
+    expect(getStep(new TestSection({}), UNKNOWN_RANK_TEXT).step).toBe('empty_catalog');
   });
 
   test('rows with no header need a column match', () => {
-    expect(getStep(createSectionFixture(), 'Park\tIvy\t2015-01-01').step).toBe('columns');
+    expect(getStep(new TestSection(), 'Park\tIvy\t2015-01-01').step).toBe('columns');
   });
 
   test('columns with no header are listed with sample values', () => {
@@ -37,14 +32,14 @@ describe('questions', () => {
 
   test("the user's column match replaces the recognized one", () => {
     const columns = { firstName: 1, lastName: 0, birthDate: 2, rank: 3 };
-    const { added } = getStep(createSectionFixture(), `${HEADER}Park,Ivy,2015-01-01,Voyager`, {
+    const { added } = getStep(new TestSection(), `${HEADER}Park,Ivy,2015-01-01,Voyager`, {
       columns,
     });
     expect(added).toMatchObject([{ firstName: 'Ivy', lastName: 'Park' }]);
   });
 
   test('an unknown rank is asked about once', () => {
-    expect(getStep(createSectionFixture(), UNKNOWN_RANK_TEXT)).toMatchObject({
+    expect(getStep(new TestSection(), UNKNOWN_RANK_TEXT)).toMatchObject({
       step: 'rank',
       rankName: 'Eagle',
       youthCount: 2,
@@ -52,8 +47,8 @@ describe('questions', () => {
   });
 
   test('the chosen rank applies to every row with that name', () => {
-    const section = createSectionFixture();
-    const rankId = getRankId(section, 3);
+    const section = new TestSection();
+    const rankId = section.getRankId('Pathfinder');
     const { added } = getStep(section, UNKNOWN_RANK_TEXT, {
       rankIdByName: new Map([['Eagle', rankId]]),
     });
@@ -62,30 +57,30 @@ describe('questions', () => {
 
   test('the rows of an unknown rank can be left out', () => {
     const answers = { rankIdByName: new Map([['Eagle', null]]) };
-    const { skipped } = getStep(createSectionFixture(), UNKNOWN_RANK_TEXT, answers);
+    const { skipped } = getStep(new TestSection(), UNKNOWN_RANK_TEXT, answers);
     expect(skipped).toMatchObject([{ rowNumber: 2 }, { rowNumber: 3 }]);
   });
 
   test('a known rank needs no question, whatever its case', () => {
-    const section = createSectionFixture();
+    const section = new TestSection();
     const { added } = getStep(section, `${HEADER}Ivy,Park,2015-01-01,voyager`);
-    expect(added[0].rankId).toBe(getRankId(section, 2));
+    expect(added[0].rankId).toBe(section.getRankId('Voyager'));
   });
 
   test('the rank of youth without one is asked about', () => {
-    const step = getStep(createSectionFixture(), `${HEADER}Ivy,Park,2015-01-01`);
+    const step = getStep(new TestSection(), `${HEADER}Ivy,Park,2015-01-01`);
     expect(step).toMatchObject({ step: 'rank', rankName: '' });
   });
 
   test('youth without a rank need no question when there is one rank', () => {
-    const section = createSectionFixture({ ranks: [{ name: 'Cub', requirementTitles: [] }] });
+    const section = new TestSection({ Cub: [] });
     expect(getStep(section, `${HEADER}Ivy,Park,2015-01-01`).step).toBe('preview');
   });
 
   test('a rank is asked about again if the answered rank is archived', () => {
-    const section = createSectionFixture();
-    const rankId = getRankId(section, 3);
-    section.runCommand(setRankArchived(rankId, true));
+    const section = new TestSection();
+    const rankId = section.getRankId('Pathfinder');
+    section.save(setRankArchived(rankId, true));
     const answers = { rankIdByName: new Map([['Eagle', rankId]]) };
     expect(getStep(section, UNKNOWN_RANK_TEXT, answers).step).toBe('rank');
   });
@@ -96,7 +91,7 @@ describe('questions', () => {
     ['"García López, José"', 'preview'],
   ])('the full name %s leads to the step "%s"', (fullName, expectedStep) => {
     const text = `Name,DOB,Rank\n${fullName},2015-01-01,Voyager`;
-    expect(getStep(createSectionFixture(), text).step).toBe(expectedStep);
+    expect(getStep(new TestSection(), text).step).toBe(expectedStep);
   });
 });
 
@@ -104,8 +99,8 @@ describe('duplicates', () => {
   const AMARA_ROW = 'AMARA,Dïallo,2014-06-04,Voyager\n';
 
   test('an active youth is already there, whatever the case and accents', () => {
-    const section = createSectionFixture();
-    section.addYouthToRank([{}]);
+    const section = new TestSection();
+    section.addYouth();
     expect(getStep(section, HEADER + AMARA_ROW)).toMatchObject({
       added: [],
       duplicates: [{ duplicateOf: 'active_youth' }],
@@ -113,41 +108,39 @@ describe('duplicates', () => {
   });
 
   test('an archived youth is already there', () => {
-    const section = createSectionFixture();
-    section.runCommand(setYouthArchived(section.addYouthToRank([{}])[0], true));
+    const section = new TestSection();
+    section.save(setYouthArchived(section.addYouth(), true));
     expect(getStep(section, HEADER + AMARA_ROW).duplicates[0].duplicateOf).toBe('archived_youth');
   });
 
   test('a row that repeats in the file is added once', () => {
-    expect(getStep(createSectionFixture(), HEADER + AMARA_ROW + AMARA_ROW)).toMatchObject({
+    expect(getStep(new TestSection(), HEADER + AMARA_ROW + AMARA_ROW)).toMatchObject({
       added: [{ rowNumber: 2 }],
       duplicates: [{ rowNumber: 3, duplicateOf: 'earlier_row' }],
     });
   });
 
   test('a youth whose name was split differently is already there', () => {
-    const section = createSectionFixture();
-    section.addYouthToRank([{ firstName: 'José', lastName: 'García López' }]);
+    const section = new TestSection();
+    section.addYouth({ firstName: 'José', lastName: 'García López' });
     const text = 'Apellidos y nombre,DOB\nGarcía López José,2014-06-04';
     expect(getStep(section, text).duplicates).toHaveLength(1);
   });
 
   test('confirming one preview twice adds no one the second time', () => {
-    const section = createSectionFixture();
+    const section = new TestSection();
     const command = importYouth(getStep(section, HEADER + AMARA_ROW).added);
-    expect([section.runCommand(command).length, section.runCommand(command).length]).toEqual([
-      1, 0,
-    ]);
+    expect([section.save(command).length, section.save(command).length]).toEqual([1, 0]);
   });
 });
 
 test('a large import creates the new rank and adds every youth to it', () => {
-  const section = createSectionFixture({ ranks: [] });
+  const section = new TestSection({});
   const rows = Array.from({ length: 250 }, (_, index) => `Ivy,Park ${index},2015-01-01`);
   const answers = { newRanks: [{ name: 'Cub', requirementTitles: [] }] };
   const { added, newRanks } = getStep(section, HEADER + rows.join('\n'), answers);
 
-  listImportCommands(added, newRanks).forEach((command) => section.runCommand(command));
+  listImportCommands(added, newRanks).forEach((command) => section.save(command));
 
   const rankNames = section.getView().activeYouth.map(({ currentRank }) => currentRank.name);
   expect(rankNames).toEqual(Array(250).fill('Cub'));
@@ -171,11 +164,11 @@ test('an exported roster imports again unchanged', () => {
 
   fc.assert(
     fc.property(youth, fc.constantFrom('troop', 'pack', 'crew'), (details, type) => {
-      const source = createSectionFixture({ type });
-      source.addYouthToRank([details], 1);
-      const target = createSectionFixture({ type });
+      const source = new TestSection(undefined, { type });
+      source.addYouth({ ...details, rankId: source.getRankId('Pathfinder') });
+      const target = new TestSection(undefined, { type });
       const { text } = createRosterCsv(source.getView(), TODAY);
-      target.runCommand(importYouth(getStep(target, text).added));
+      target.save(importYouth(getStep(target, text).added));
       expect(listRoster(target)).toEqual(listRoster(source));
     }),
     { seed: 1, numRuns: 200 },

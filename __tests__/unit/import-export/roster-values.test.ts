@@ -1,9 +1,8 @@
+import { TODAY } from '@/__tests__/support/test-section';
 import { assignColumn, matchColumns } from '@/domain/roster-import/columns';
 import { parseRosterRows } from '@/domain/roster-import/parse-rows';
 import { readRosterText } from '@/domain/roster-import/read-roster';
 import { splitFullName } from '@/domain/roster-import/split-name';
-
-import { TODAY } from './section-fixture';
 
 function parseDates(cells, answers = {}) {
   const text = ['Name\tDOB', ...cells.map((cell) => `Ivy Park\t${cell}`)].join('\n');
