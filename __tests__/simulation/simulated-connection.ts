@@ -100,7 +100,7 @@ export class SimulatedConnection implements RemoteDatabase {
     this.addListener({
       collection: 'memberships',
       observer,
-      readDocuments: () => [],
+      readDocuments: () => [{ id: this.userId, displayName: this.userId }],
       needsMembership: false,
     });
 

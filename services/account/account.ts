@@ -124,12 +124,9 @@ export class Account {
     const session: Session = await Session.open({
       dependencies: this.dependencies,
       userId: user.id,
-      // Only account deletion removes a profile, while the ID token stays valid for up to an hour.
-      storeProfile: (profile) =>
-        profile
-          ? this.storeDisplayName(user.id, profile.displayName)
-          : this.endSession(session, { hasExpired: false }),
+      storeProfile: ({ displayName }) => this.storeDisplayName(user.id, displayName),
       onExpired: () => void this.endSession(session, { hasExpired: true }),
+      onDeleted: () => void this.endSession(session, { hasExpired: false }),
     });
     this.setState({ status: 'signed_in', user, session });
   }

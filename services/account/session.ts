@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/dates';
-import type { EpochMs } from '@/domain/documents';
+import type { EpochMs, UserProfile } from '@/domain/documents';
 import type { RemoteDatabase } from '@/services/backend';
 import type { Dependencies } from '@/services/dependencies';
 import type { Unsubscribe } from '@/services/emitter';
@@ -8,16 +8,20 @@ import { ReminderService } from '@/services/notifications/reminder-service';
 import { QueryCache } from '@/services/queries/query-cache';
 import { createStoreQueries } from '@/services/queries/store-queries';
 import { LocalStore } from '@/services/storage/local-store';
-import type { PullerOptions } from '@/services/sync/puller';
 import { SyncEngine } from '@/services/sync/sync-engine';
 
 const LAST_SYNCED_AT_NAME = 'lastSyncedAt';
 
-interface SessionOptions extends Pick<PullerOptions, 'storeProfile'> {
+type Profile = Pick<UserProfile, 'displayName'>;
+
+interface SessionOptions {
   dependencies: Dependencies;
   userId: string;
+  storeProfile: (profile: Profile) => Promise<void>;
   /** Called when Firebase no longer has this user signed in. */
   onExpired: () => void;
+  /** Called when the account has been deleted. Its ID token stays valid for up to an hour. */
+  onDeleted: () => void;
 }
 
 /** The services that exist while one user is signed in. */
@@ -28,21 +32,23 @@ export class Session {
   readonly queries;
 
   private readonly subscriptions: Unsubscribe[];
+  private isProfileMissing = false;
 
   private constructor(
-    { dependencies, userId, storeProfile, onExpired }: SessionOptions,
+    private readonly options: SessionOptions,
     readonly store: LocalStore,
     readonly queryCache: QueryCache,
     deliveryLog: DeliveryLog,
     private storedLastSyncedAt: EpochMs | null,
   ) {
+    const { dependencies, userId, onExpired } = options;
     const { backend, files, getNow, onNetworkChange, onForeground } = dependencies;
     this.queries = createStoreQueries(store);
     this.database = backend.openDatabase(userId);
     this.sync = new SyncEngine({
       store,
       database: this.database,
-      storeProfile,
+      storeProfile: (profile) => this.handleProfile(profile),
       getNow,
       lastSyncedAt: storedLastSyncedAt,
     });
@@ -63,6 +69,7 @@ export class Session {
       store.events.subscribe(({ type }) => {
         // A report that was shared on Android is still in the cache.
         if (type === 'section_purged') files.deleteTemporaryFiles();
+        if (type === 'memberships_changed') this.reportIfDeleted();
       }),
       this.sync.status.subscribe(({ lastSyncedAt }) => this.storeLastSyncedAt(lastSyncedAt)),
     ];
@@ -94,6 +101,18 @@ export class Session {
     // Not awaited: Firestore terminates only after Auth has started, which can wait for the network.
     this.database.close().catch(() => {});
     await this.store.close();
+  }
+
+  private async handleProfile(profile: Profile | undefined): Promise<void> {
+    this.isProfileMissing = !profile;
+    if (profile) await this.options.storeProfile(profile);
+    else this.reportIfDeleted();
+  }
+
+  /** A deletion discards the outbox, so two listeners must agree on it. */
+  private reportIfDeleted(): void {
+    if (this.isProfileMissing && this.store.getMemberships()?.length === 0)
+      this.options.onDeleted();
   }
 
   /** The value is only displayed, to the minute, so a skipped or failed write is harmless. */
