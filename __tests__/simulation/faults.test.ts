@@ -118,6 +118,24 @@ describe('an edit that was refused', () => {
   });
 });
 
+testInWorld(
+  'a purged edit that is still in flight does not hide its youth for good',
+  async (world, youthId) => {
+    const { mayaPhone, server } = world;
+    await mayaPhone.save(editYouth(server.listDocuments('youth')[1].id, { firstName: 'Benji' }));
+    await waitUntilSettled();
+    mayaPhone.link.isUploadBlocked = true;
+    await mayaPhone.save(editYouth(youthId, { patrolName: 'Foxes' }));
+    world.addMember('maya', 'coordinator');
+    await waitUntilSettled();
+
+    await mayaPhone.restartApp();
+    await waitUntilSettled();
+
+    expect((await mayaPhone.readView()).youthById.has(youthId)).toBe(true);
+  },
+);
+
 testInWorld('a slowly stored snapshot never replaces a later edit', async (world, youthId) => {
   const { mayaPhone, mayaTablet } = world;
   mayaPhone.disk.getLatencyMs = () => 1_000;

@@ -67,10 +67,13 @@ export function createFirebaseBackend({
 }: FirebaseBackendOptions): Backend {
   const auth = initializeAuth(app, { persistence: authPersistence });
   const functions = getFunctions(app);
+  // All sessions share it: it caches nothing, and once terminated it cannot be created again.
+  const liteFirestore = lite.getFirestore(app);
   if (emulators) {
-    const { host, authPort, functionsPort } = emulators;
+    const { host, authPort, firestorePort, functionsPort } = emulators;
     connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
     connectFunctionsEmulator(functions, host, functionsPort);
+    lite.connectFirestoreEmulator(liteFirestore, host, firestorePort);
   }
 
   return {
@@ -88,11 +91,7 @@ export function createFirebaseBackend({
     openDatabase(userId) {
       // After `terminate`, `getFirestore` returns a new instance with an empty memory cache.
       const firestore = getFirestore(app);
-      const liteFirestore = lite.getFirestore(app);
-      if (emulators) {
-        connectFirestoreEmulator(firestore, emulators.host, emulators.firestorePort);
-        lite.connectFirestoreEmulator(liteFirestore, emulators.host, emulators.firestorePort);
-      }
+      if (emulators) connectFirestoreEmulator(firestore, emulators.host, emulators.firestorePort);
       return createFirestoreDatabase(firestore, liteFirestore, auth, userId);
     },
   };

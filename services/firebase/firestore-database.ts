@@ -17,7 +17,7 @@ import {
   writeBatch,
   type Firestore,
 } from 'firebase/firestore';
-import * as lite from 'firebase/firestore/lite';
+import type { Firestore as LiteFirestore } from 'firebase/firestore/lite';
 
 import { createDefaultReminderSetting } from '@/domain/reminders/reminder-setting';
 import { isIncrementalCollection } from '@/domain/sync-collections';
@@ -59,7 +59,7 @@ function commitBatch(firestore: Firestore, userId: string, writes: readonly Docu
 
 export function createFirestoreDatabase(
   firestore: Firestore,
-  liteFirestore: lite.Firestore,
+  liteFirestore: LiteFirestore,
   auth: Auth,
   userId: string,
 ): RemoteDatabase {
@@ -116,8 +116,6 @@ export function createFirestoreDatabase(
         await disableNetwork(firestore);
         await enableNetwork(firestore);
       }),
-    async close() {
-      await Promise.all([terminate(firestore), lite.terminate(liteFirestore)]);
-    },
+    close: () => terminate(firestore),
   };
 }

@@ -35,6 +35,8 @@ export interface CollectionSnapshot {
   documents: readonly PulledDocument[];
   /** A server time that had already passed when the listener started. */
   minCursor: EpochMs;
+  /** A commit to the collection was in flight when the snapshot arrived. */
+  hasPendingWrites: boolean;
 }
 
 export interface RevisionPage {
@@ -97,10 +99,8 @@ export class ConfirmedDocuments {
    * A listener hides the server's copy of a document that has a pending write. If that write is
    * refused after a restart, only a cursor that has not moved brings the copy back.
    */
-  async storeSnapshot(
-    { collection, documents, minCursor }: CollectionSnapshot,
-    { hasPendingWrites }: { hasPendingWrites: boolean },
-  ): Promise<void> {
+  async storeSnapshot(snapshot: CollectionSnapshot): Promise<void> {
+    const { collection, documents, minCursor, hasPendingWrites } = snapshot;
     await this.storeDocuments(collection, documents);
     const previousCursor = getCursor(this.pullState, collection);
     const latestCursor = documents.reduce(

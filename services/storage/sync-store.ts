@@ -48,12 +48,7 @@ export class SyncStore {
   }
 
   storeSnapshot(membership: Membership, snapshot: CollectionSnapshot): Promise<void> {
-    return this.updateSection(membership, (confirmed) => {
-      const hasPendingWrites = this.listSectionEntries(membership.sectionId).some(
-        ({ state, write }) => state === 'pending' && write.collection === snapshot.collection,
-      );
-      return confirmed.storeSnapshot(snapshot, { hasPendingWrites });
-    });
+    return this.updateSection(membership, (confirmed) => confirmed.storeSnapshot(snapshot));
   }
 
   storeRevisionPage(membership: Membership, page: RevisionPage): Promise<void> {

@@ -23,6 +23,7 @@ interface PullContext {
   membership: Membership;
   signal: AbortSignal;
   onPageStored: () => void;
+  hasWritesInFlight: (sectionId: string, collection: CollectionName) => boolean;
 }
 
 function readFirstSnapshot(
@@ -125,6 +126,11 @@ export function createCollectionListener(
       return database.listenToCollection({ membership, collection, syncedAfter }, observer);
     },
     storeSnapshot: (documents) =>
-      store.storeSnapshot(membership, { collection, documents, minCursor }),
+      store.storeSnapshot(membership, {
+        collection,
+        documents,
+        minCursor,
+        hasPendingWrites: context.hasWritesInFlight(membership.sectionId, collection),
+      }),
   };
 }

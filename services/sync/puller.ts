@@ -16,6 +16,7 @@ export interface PullerOptions {
   serverEventQueue: Mutex;
   onStatusChanged: () => void;
   onPageStored: () => void;
+  hasWritesInFlight: (sectionId: string, collection: CollectionName) => boolean;
   isPaused: (sectionId: string, collection: CollectionName) => boolean;
 }
 
@@ -93,8 +94,14 @@ export class Puller {
   }
 
   private createSectionSubscriptions(membership: Membership): SectionSubscription[] {
-    const { store, database, onPageStored, isPaused } = this.options;
-    const context = { store: store.syncStore, database, membership, onPageStored };
+    const { store, database, onPageStored, hasWritesInFlight, isPaused } = this.options;
+    const context = {
+      store: store.syncStore,
+      database,
+      membership,
+      onPageStored,
+      hasWritesInFlight,
+    };
     return SYNCED_COLLECTIONS.map((collection) => ({
       subscription: this.createSubscription(createCollectionListener(context, collection), () =>
         this.reloadMemberships(),

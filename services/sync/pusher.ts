@@ -2,7 +2,7 @@ import type { Mutex } from 'async-mutex';
 
 import type { CollectionName } from '@/domain/documents';
 import type { OutboxEntry } from '@/domain/writes';
-import type { RemoteDatabase } from '@/services/backend';
+import type { CommitResult, RemoteDatabase } from '@/services/backend';
 import type { LocalStore } from '@/services/storage/local-store';
 
 interface PusherOptions {
@@ -22,12 +22,20 @@ function isPending({ state }: OutboxEntry): boolean {
 /** Sends the pending outbox entries in order, with one batch in flight per section. */
 export class Pusher {
   private readonly activeSectionIds = new Set<string>();
+  private readonly batchesInFlight = new Set<readonly OutboxEntry[]>();
   private readonly backlogBySectionId = new Map<string, Set<CollectionName>>();
 
   constructor(private readonly options: PusherOptions) {}
 
   hasPendingEntries(): boolean {
     return this.options.store.listOutboxEntries().some(isPending);
+  }
+
+  /** Includes a write whose entry a purge has since failed or removed. */
+  hasWritesInFlight(sectionId: string, collection: CollectionName): boolean {
+    return [...this.batchesInFlight]
+      .flat()
+      .some(({ write }) => write.sectionId === sectionId && write.collection === collection);
   }
 
   /** Returns whether the push in progress has sent a full batch that writes to `collection`. */
@@ -76,10 +84,19 @@ export class Pusher {
       .slice(0, this.options.database.maxBatchSize);
   }
 
+  /** `batch` counts as in flight until the snapshots that arrived before its reply are stored. */
+  private commitBatch(batch: readonly OutboxEntry[]): Promise<CommitResult> {
+    const { database, serverEventQueue } = this.options;
+    this.batchesInFlight.add(batch);
+    return database
+      .commit(batch.map(({ write }) => write))
+      .finally(() => void serverEventQueue.runExclusive(() => this.batchesInFlight.delete(batch)));
+  }
+
   /** The server refuses a batch as a whole, so a refused batch is sent again one entry at a time. */
   private async pushBatch(sectionId: string, batch: readonly OutboxEntry[]): Promise<void> {
-    const { store, database, serverEventQueue, onProgress } = this.options;
-    const result = await database.commit(batch.map(({ write }) => write));
+    const { store, serverEventQueue, onProgress } = this.options;
+    const result = await this.commitBatch(batch);
     const [firstEntry] = batch;
     if (result === 'accepted') {
       await serverEventQueue.runExclusive(() => store.syncStore.confirmEntries(sectionId, batch));

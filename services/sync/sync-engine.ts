@@ -66,6 +66,8 @@ export class SyncEngine {
       serverEventQueue,
       onStatusChanged: () => this.updateStatus(),
       onPageStored: onProgress,
+      hasWritesInFlight: (sectionId, collection) =>
+        this.pusher.hasWritesInFlight(sectionId, collection),
       // The SDK scans a listener's whole result for each write that it receives back, which makes
       // a large push quadratic. Afterwards, the listener receives them all in one snapshot.
       isPaused: (sectionId, collection) => this.pusher.hasBacklog(sectionId, collection),
