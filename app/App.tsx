@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -32,7 +33,7 @@ interface AppProps {
 export function App({
   services,
   datePicker = NativeDatePicker,
-  setNativeColorScheme = () => {},
+  setNativeColorScheme = Appearance.setColorScheme,
 }: AppProps) {
   return (
     <GestureHandlerRootView>

@@ -7,7 +7,6 @@ export interface DatePickerProps {
   title: string;
   /** `YYYY-MM-DD` in date mode and `HH:mm` in time mode, as is the argument of `onConfirm`. */
   value: string;
-  minDate?: IsoDate;
   maxDate?: IsoDate;
   onConfirm: (value: string) => void;
   onCancel: () => void;

@@ -15,11 +15,10 @@ import { Sheet } from './sheet';
 /** A date without a daylight saving transition, on which every time of day exists. */
 const TIME_REFERENCE_DATE = '2001-01-15';
 
-function getNativeOptions({ mode, value, minDate, maxDate }: DatePickerProps) {
+function getNativeOptions({ mode, value, maxDate }: DatePickerProps) {
   return {
     mode,
     value: mode === 'date' ? parseIsoDate(value) : new Date(`${TIME_REFERENCE_DATE}T${value}:00`),
-    minimumDate: minDate ? parseIsoDate(minDate) : undefined,
     maximumDate: maxDate ? endOfDay(parseIsoDate(maxDate)) : undefined,
   };
 }

@@ -8,10 +8,11 @@ import { Icon, type IconName } from './icon';
 import { useInputStyles } from './input-styles';
 import { Touchable } from './touchable';
 
+const PLACEHOLDER = 'Choose';
+
 interface PickerFieldProps extends FieldProps {
   /** The formatted value, or '' when there is none. */
   valueText: string;
-  placeholder?: string;
   icon?: IconName;
   onPress: () => void;
 }
@@ -19,7 +20,6 @@ interface PickerFieldProps extends FieldProps {
 /** A field whose value is chosen in a picker or menu that `onPress` opens. */
 export function PickerField({
   valueText,
-  placeholder = 'Choose',
   icon = 'expand-more',
   onPress,
   ...fieldProps
@@ -29,12 +29,12 @@ export function PickerField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={fieldProps.label}
-        aria-valuetext={valueText || placeholder}
+        aria-valuetext={valueText || PLACEHOLDER}
         onPress={() => onPress()}
         style={[inputStyles.box, styles.box, !!fieldProps.error && inputStyles.invalidBox]}
       >
         <AppText variant="input" color={valueText ? 'text' : 'textMuted'}>
-          {valueText || placeholder}
+          {valueText || PLACEHOLDER}
         </AppText>
         <Icon name={icon} color="textMuted" />
       </Touchable>

@@ -74,8 +74,8 @@ export function SwipeList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      renderSectionHeader={({ section }: { section: ListSection<Item> }) => (
-        <ListSectionHeader title={section.title} />
+      renderSectionHeader={({ section }) => (
+        <ListSectionHeader title={(section as ListSection<Item>).title} />
       )}
       renderItem={(rowInfo, rowsByKey) => {
         const { item, index, section } = rowInfo as typeof rowInfo & {
@@ -137,7 +137,6 @@ function ActionButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-
   rowGap: { marginTop: SPACING.sm },
   hiddenRow: { flex: 1, alignItems: 'flex-end', padding: SPACING.xxs },
   visibleRow: { backgroundColor: colors.background },

@@ -7,7 +7,6 @@ import { ListRow } from './list-row';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
-
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -23,7 +22,6 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
-
           trackColor={{ false: colors.controlBorder, true: colors.primary }}
           thumbColor={colors.switchThumb}
           ios_backgroundColor={colors.controlBorder}

@@ -20,7 +20,6 @@ import { useStepBack } from '@/hooks/use-step-back';
 
 export function CatalogEditorScreen({ navigation }: SectionScreenProps<'CatalogEditor'>) {
   const view = useSection();
-
   const [isReordering, setIsReordering] = useState(false);
   const [edit, setEdit] = useState<CatalogEdit | null>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'archive' | null>(null);

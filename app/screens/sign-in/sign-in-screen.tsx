@@ -27,11 +27,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
 
   return (
     <Screen isFullBleed>
-      <FormScrollView
-        bounces={false}
-
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView bounces={false} contentContainerStyle={styles.content}>
         <WelcomeScene />
         <Column gap="md" style={styles.form}>
           <SignInNotice />
