@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 
 import { TEST_ENVIRONMENT } from '@/dev/servers/environments';
 import { MemoryNotifier } from '@/dev/stand-ins/memory-notifier';
@@ -23,6 +24,7 @@ import { waitUntil } from './wait-until';
 
 // Firestore logs each connection that a test drops on purpose.
 setLogLevel('silent');
+setLiteLogLevel('silent');
 
 const openDevices = new Set<TestDevice>();
 
