@@ -20,6 +20,7 @@ import { reportTimeZone } from './time-zone-reporter';
 
 /** Events within this time share one refresh, which runs after the save that caused it has rendered. */
 const REFRESH_DELAY_MS = 1_000;
+const RETRY_DELAY_MS = 10_000;
 
 interface ReminderServiceOptions {
   dependencies: Dependencies;
@@ -47,6 +48,7 @@ export class ReminderService {
   private readonly scheduleMutex = new Mutex();
   private readonly reportMutex = new Mutex();
   private readonly refreshTimer = new Timer(() => this.startRefresh());
+  private readonly retryTimer = new Timer(() => this.startRefresh());
   private readonly schedule: LocalSchedule;
   private readonly subscriptions: Unsubscribe[];
   private unregisterPush: Unsubscribe | null = null;
@@ -87,12 +89,15 @@ export class ReminderService {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.unregisterPush?.();
     this.refreshTimer.cancel();
+    this.retryTimer.cancel();
     return this.scheduleMutex.waitForUnlock();
   }
 
   /** A refresh starts from the stored state, so the next one completes the work of a failed one. */
   private startRefresh(message?: PushMessage): void {
-    this.refresh(message).catch(() => {});
+    this.refresh(message).catch(() => {
+      if (!this.isClosed) this.retryTimer.start(RETRY_DELAY_MS);
+    });
   }
 
   private updateNotifications(message?: PushMessage): Promise<void> {

@@ -31,6 +31,16 @@ test('a new leader gets the default setting in the time zone of their device', a
   );
 });
 
+test('a failed write of the default setting is repeated without another event', async () => {
+  const { leader, sectionId } = await createTestTroop(admin);
+  const getTimeZone = jest.fn(() => 'UTC');
+  getTimeZone.mockReturnValueOnce('a zone that the rules refuse');
+
+  await createSignedInDevice(leader, { getTimeZone });
+
+  await waitUntil(async () => expect(await readSetting(leader, sectionId)).toBeDefined());
+});
+
 test('the default setting is not a pending change', async () => {
   const { leader, sectionId } = await createTestTroop(admin);
   const device = await createSignedInDevice(leader);
