@@ -1,7 +1,7 @@
 import type { PushMessage, PushReceiver } from '@/domain/reminders/push-gateway';
 import type { RemoteDatabase } from '@/services/backend';
 import { Emitter, type Unsubscribe } from '@/services/emitter';
-import { Timer } from '@/services/sync/timer';
+import { Timer } from '@/services/timer';
 
 const RESTART_DELAY_MS = 60_000;
 

@@ -11,7 +11,7 @@ import type { Dependencies } from '@/services/dependencies';
 import type { Unsubscribe } from '@/services/emitter';
 import type { LocalStore } from '@/services/storage/local-store';
 import type { SyncEngine } from '@/services/sync/sync-engine';
-import { Timer } from '@/services/sync/timer';
+import { Timer } from '@/services/timer';
 
 import type { DeliveryLog } from './delivery-log';
 import { LocalSchedule } from './local-schedule';

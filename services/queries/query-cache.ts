@@ -11,7 +11,7 @@ import type { Unsubscribe } from '@/services/emitter';
 import { FORMAT_VERSION } from '@/services/storage/format-version';
 import type { LocalStore } from '@/services/storage/local-store';
 import type { StoreEvent } from '@/services/storage/user-data';
-import { Timer } from '@/services/sync/timer';
+import { Timer } from '@/services/timer';
 
 import { ACCOUNT_QUERY_KEY, getSectionQueryKey } from './store-queries';
 

@@ -6,10 +6,10 @@ import type { EpochMs } from '@/domain/documents';
 import type { RemoteDatabase } from '@/services/backend';
 import { Emitter, waitUntil, type Unsubscribe } from '@/services/emitter';
 import type { LocalStore } from '@/services/storage/local-store';
+import { Timer } from '@/services/timer';
 
 import { Puller, type PullerOptions } from './puller';
 import { Pusher } from './pusher';
-import { Timer } from './timer';
 
 const MIN_RETRY_DELAY_MS = 10_000;
 /** A retry restarts a silent connection, so this is the longest that one page or batch may take. */
