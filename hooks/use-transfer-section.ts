@@ -26,7 +26,7 @@ export function useTransferSection(sectionId: string, onOpenNotSent: () => void)
     const isConfirmed = await confirm({
       title: `Hand the section to ${displayName}?`,
       message:
-        'They will look after its youth, ranks and members, and you become a leader. Only they can hand it back.',
+        'They will look after its youth, ranks and members, and you become a leader. Only they can hand it back. Unused invite codes stop working.',
       confirmLabel: 'Hand over',
     });
     if (!isConfirmed) return;

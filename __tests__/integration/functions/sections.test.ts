@@ -161,6 +161,16 @@ describe('transferSection', () => {
     expect((await fixtures.readMembership(sectionId, coordinator.id)).role).toBe('leader');
   });
 
+  test('revokes the open invite codes', async () => {
+    const { coordinator, sectionId } = await createSection();
+    const leader = await addMember(sectionId);
+    const code = await fixtures.addInviteCode(sectionId);
+
+    await coordinator.call('transferSection', { sectionId, userId: leader.id });
+
+    expect((await fixtures.readDocument(`inviteCodes/${code}`)).revoked).toBe(true);
+  });
+
   test('a retry succeeds and changes nothing', async () => {
     const { coordinator, sectionId } = await createSection();
     const leader = await addMember(sectionId);
