@@ -71,4 +71,8 @@ module.exports = {
     createNativeProject('android', androidPreset),
   ],
   testTimeout: 120_000,
+  // In the Firestore emulator, a transaction's query blocks writes by other test files to the same
+  // collection, and parallel files then fail with lock timeouts.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1500MB',
 };
