@@ -14,7 +14,8 @@ import { DatePickerProvider, type DatePickerComponent } from '@/contexts/date-pi
 import { DialogProvider } from '@/contexts/dialog-context';
 import { ServicesContext } from '@/contexts/services-context';
 import { ThemeProvider } from '@/contexts/theme-context';
-import { ToastProvider } from '@/contexts/toast-context';
+import { ToastProvider, type ScreenReaderQuery } from '@/contexts/toast-context';
+import { TouchShieldProvider } from '@/contexts/touch-shield-context';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useInviteLinks } from '@/hooks/use-invite-links';
 import { useAccountState, usePreference, useServices } from '@/hooks/use-services';
@@ -28,19 +29,24 @@ interface AppProps {
   services: AppServices;
   datePicker?: DatePickerComponent;
   setNativeColorScheme?: SetNativeColorScheme;
+  isScreenReaderEnabled?: ScreenReaderQuery;
 }
 
 export function App({
   services,
   datePicker = NativeDatePicker,
   setNativeColorScheme = Appearance.setColorScheme,
+  isScreenReaderEnabled,
 }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <DatePickerProvider component={datePicker}>
-            <AppContent setNativeColorScheme={setNativeColorScheme} />
+            <AppContent
+              setNativeColorScheme={setNativeColorScheme}
+              isScreenReaderEnabled={isScreenReaderEnabled}
+            />
           </DatePickerProvider>
         </ServicesContext>
       </SafeAreaProvider>
@@ -48,7 +54,12 @@ export function App({
   );
 }
 
-function AppContent({ setNativeColorScheme }: { setNativeColorScheme: SetNativeColorScheme }) {
+interface AppContentProps {
+  setNativeColorScheme: SetNativeColorScheme;
+  isScreenReaderEnabled?: ScreenReaderQuery;
+}
+
+function AppContent({ setNativeColorScheme, isScreenReaderEnabled }: AppContentProps) {
   const { account } = useServices();
   const { status } = useAccountState();
   const areFontsReady = useAppFonts();
@@ -65,14 +76,19 @@ function AppContent({ setNativeColorScheme }: { setNativeColorScheme: SetNativeC
   return (
     <ThemeProvider preference={themePreference}>
       <SystemAppearance preference={themePreference} setNativeColorScheme={setNativeColorScheme} />
-      <ToastProvider>
+      <ToastProvider isScreenReaderEnabled={isScreenReaderEnabled}>
         <DialogProvider>
-          {/* Restarts on the section picker, in case the last section caused the error. */}
-          <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => setLastSectionId(null)}>
-            <AccountSwitch />
-          </ErrorBoundary>
-          <ToastHost />
-          <DialogHost />
+          <TouchShieldProvider>
+            {/* Restarts on the section picker, in case the last section caused the error. */}
+            <ErrorBoundary
+              FallbackComponent={RecoveryScreen}
+              onReset={() => setLastSectionId(null)}
+            >
+              <AccountSwitch />
+            </ErrorBoundary>
+            <ToastHost />
+            <DialogHost />
+          </TouchShieldProvider>
         </DialogProvider>
       </ToastProvider>
     </ThemeProvider>

@@ -38,4 +38,6 @@ export const DURATION_MS = {
   confetti: 1800,
   toast: 4000,
   longToast: 8000,
+  /** Added to a toast with an action, which a screen reader reaches last. */
+  screenReaderToastExtension: 52_000,
 } as const;

@@ -1,4 +1,7 @@
-import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { DURATION_MS } from '@/constants/layout';
 
 export interface ToastOptions {
   message: string;
@@ -10,6 +13,11 @@ export interface Toast extends ToastOptions {
   id: number;
 }
 
+interface BottomBar {
+  /** Measured from the bottom of the window, so it includes the safe area. */
+  height: number;
+}
+
 interface ToastActions {
   showToast: (options: ToastOptions) => void;
   dismissToast: (toastId: number) => void;
@@ -17,23 +25,38 @@ interface ToastActions {
   dismissActionToast: () => void;
   /** Makes `hostId` the host that renders toasts, until the returned function is called. */
   registerHost: (hostId: string) => () => void;
+  /** Keeps toasts above `bar`, until the returned function is called. */
+  registerBottomBar: (bar: BottomBar) => () => void;
 }
 
 interface ToastState {
   toast: Toast | null;
   activeHostId: string | undefined;
+  bottomBarHeight: number;
 }
 
 export const ToastActionsContext = createContext<ToastActions | null>(null);
 export const ToastStateContext = createContext<ToastState>({
   toast: null,
   activeHostId: undefined,
+  bottomBarHeight: 0,
 });
 
+export type ScreenReaderQuery = typeof AccessibilityInfo.isScreenReaderEnabled;
+
+interface ToastProviderProps {
+  children: ReactNode;
+  isScreenReaderEnabled?: ScreenReaderQuery;
+}
+
 /** Holds one toast at a time: a new one replaces the previous one. */
-export function ToastProvider({ children }: { children: ReactNode }) {
+export function ToastProvider({
+  children,
+  isScreenReaderEnabled = AccessibilityInfo.isScreenReaderEnabled,
+}: ToastProviderProps) {
   const [toast, setToast] = useState<Toast | null>(null);
   const [hostIds, setHostIds] = useState<string[]>([]);
+  const [bottomBars, setBottomBars] = useState<BottomBar[]>([]);
   const nextToastId = useRef(0);
 
   const actions = useMemo<ToastActions>(
@@ -45,10 +68,38 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         setHostIds((ids) => [...ids, hostId]);
         return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
       },
+      registerBottomBar: (bar) => {
+        setBottomBars((bars) => [...bars, bar]);
+        return () => setBottomBars((bars) => bars.filter((candidate) => candidate !== bar));
+      },
     }),
     [],
   );
-  const state = useMemo(() => ({ toast, activeHostId: hostIds.at(-1) }), [toast, hostIds]);
+  const state = useMemo(
+    () => ({
+      toast,
+      activeHostId: hostIds.at(-1),
+      bottomBarHeight: Math.max(0, ...bottomBars.map(({ height }) => height)),
+    }),
+    [toast, hostIds, bottomBars],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    const dismiss = () => actions.dismissToast(toast.id);
+    const isLong = toast.action || toast.tone === 'error';
+    let timeout = setTimeout(
+      async () => {
+        if (toast.action && (await isScreenReaderEnabled())) {
+          timeout = setTimeout(dismiss, DURATION_MS.screenReaderToastExtension);
+        } else {
+          dismiss();
+        }
+      },
+      isLong ? DURATION_MS.longToast : DURATION_MS.toast,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast, actions, isScreenReaderEnabled]);
 
   return (
     <ToastActionsContext value={actions}>

@@ -35,6 +35,7 @@ export function DevApp({
         services={services}
         datePicker={adapters.datePicker}
         setNativeColorScheme={adapters.setNativeColorScheme}
+        isScreenReaderEnabled={adapters.isScreenReaderEnabled}
       />
       {isPanelVisible && (
         <DevPanel

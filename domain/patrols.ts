@@ -1,4 +1,4 @@
-import { groupBy } from './collections';
+import { getRequired, groupBy } from './collections';
 import type { SectionType, Youth } from './documents';
 import { PATROL_LABELS } from './labels';
 import { compareText, foldText } from './text';
@@ -10,7 +10,7 @@ export interface Patrol {
   youthIds: readonly string[];
 }
 
-function findCommonSpelling(members: readonly Youth[]): string {
+function findCommonSpelling(members: readonly Pick<Youth, 'patrolName'>[]): string {
   const groups = [...groupBy(members, (youth) => youth.patrolName)];
   groups.sort(([, left], [, right]) => right.length - left.length);
   return groups[0]?.[0] ?? '';
@@ -22,6 +22,23 @@ export function listPatrols(roster: readonly Pick<YouthProgress, 'youth'>[]): Pa
   return [...groupBy(members, (youth) => foldText(youth.patrolName)).values()]
     .map((group) => ({ name: findCommonSpelling(group), youthIds: group.map(({ id }) => id) }))
     .sort((left, right) => compareText(left.name, right.name));
+}
+
+/** Gives each of `rows` the spelling of its patrol in `patrols`, or else the most common one. */
+export function unifyPatrolNames<Row extends Pick<Youth, 'patrolName'>>(
+  rows: readonly Row[],
+  patrols: readonly Patrol[],
+): Row[] {
+  const spellingByKey = new Map(
+    [...groupBy(rows, (row) => foldText(row.patrolName))].map(([key, group]) => [
+      key,
+      findPatrol(patrols, key)?.name ?? findCommonSpelling(group),
+    ]),
+  );
+  return rows.map((row) => ({
+    ...row,
+    patrolName: getRequired(spellingByKey, foldText(row.patrolName)),
+  }));
 }
 
 export function findPatrol(patrols: readonly Patrol[], name: string): Patrol | undefined {

@@ -51,5 +51,9 @@ export function getFullName({ firstName, lastName }: PersonName): string {
 
 /** Returns "1 day" or "3 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+export function formatYouthCount(count: number): string {
+  return formatCount(count, 'youth', 'youth');
 }

@@ -1,6 +1,7 @@
 import type { RankDraft } from '@/domain/commands/edit-catalog';
 import type { YouthDraft } from '@/domain/commands/edit-roster';
 import { listImportCommands } from '@/domain/roster-import/import-youth';
+import { formatYouthCount } from '@/domain/text';
 
 import { useAsyncAction } from './use-async-action';
 import { useHaptics } from './use-haptics';
@@ -30,7 +31,7 @@ export function useRosterSave(onSaved: () => void) {
       });
       if (addedCount === null) return;
       haptics.playSuccess();
-      showToast({ message: `${addedCount} youth added` });
+      showToast({ message: `${formatYouthCount(addedCount)} added` });
       onSaved();
     },
   );

@@ -21,10 +21,12 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   };
 }
 
-/** Resolves a text or icon color. A pastel surface replaces the default, muted and primary ones. */
+const TONE_REPLACED_COLORS: ColorName[] = ['textMuted', 'primary', 'success'];
+
+/** Resolves a text or icon color. A pastel surface replaces the default and `TONE_REPLACED_COLORS`. */
 export function useForegroundColor(colorName: ColorName | undefined): string {
   const { colors } = useTheme();
   const tone = useContext(ToneContext);
-  const isReplaceable = !colorName || colorName === 'textMuted' || colorName === 'primary';
+  const isReplaceable = !colorName || TONE_REPLACED_COLORS.includes(colorName);
   return tone && isReplaceable ? TONES[tone].text : colors[colorName ?? 'text'];
 }

@@ -4,7 +4,7 @@ import { ToastActionsContext, ToastStateContext } from '@/contexts/toast-context
 
 import { useRequiredContext } from './use-required-context';
 
-function useToastActions() {
+export function useToastActions() {
   return useRequiredContext(ToastActionsContext, 'ToastActionsContext');
 }
 
@@ -23,7 +23,7 @@ export function useToastActionCleanup(): void {
 export function useToastHost() {
   const hostId = useId();
   const { registerHost, dismissToast } = useToastActions();
-  const { toast, activeHostId } = useContext(ToastStateContext);
+  const { toast, activeHostId, bottomBarHeight } = useContext(ToastStateContext);
   useEffect(() => registerHost(hostId), [registerHost, hostId]);
-  return { toast: activeHostId === hostId ? toast : null, dismissToast };
+  return { toast: activeHostId === hostId ? toast : null, bottomBarHeight, dismissToast };
 }

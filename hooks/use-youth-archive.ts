@@ -13,13 +13,13 @@ export function useYouthArchive() {
   async function archiveYouth(youth: Youth): Promise<boolean> {
     const isConfirmed = await confirm({
       title: `Delete ${getFullName(youth)}?`,
-      message: `${youth.firstName} leaves the list and moves to Archived youth. Their records are kept, and you can restore them.`,
+      message: `${youth.firstName} moves to Archived youth. Nothing is erased: their records are kept, and you can restore them at any time.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (!isConfirmed) return false;
     const writes = await save(setYouthArchived(youth.id, true), {
-      message: `${getFullName(youth)} archived`,
+      message: `${getFullName(youth)} moved to Archived youth`,
       undo: setYouthArchived(youth.id, false),
     });
     return writes !== null;

@@ -27,17 +27,22 @@ const timeFormatter = createFormatter({
   hourCycle: getHourCycle(),
 });
 
-function isSameYear(date: IsoDate, today: IsoDate): boolean {
-  return date.slice(0, 4) === today.slice(0, 4);
+/** About ten months, so that a date without its year cannot be mistaken for a coming one. */
+const MAX_DAYS_WITHOUT_YEAR = 300;
+
+function isYearImplied(date: IsoDate, today: IsoDate): boolean {
+  const daysAgo = countDaysBetween(date, today);
+  const isRecent = daysAgo >= 0 && daysAgo <= MAX_DAYS_WITHOUT_YEAR;
+  return isRecent || date.slice(0, 4) === today.slice(0, 4);
 }
 
 function getRelativeDayName(date: IsoDate, today: IsoDate): string | undefined {
   return ['Today', 'Yesterday'][countDaysBetween(date, today)];
 }
 
-/** Returns "Jan 4", or "Dec 14, 2025" for a date outside the current year. */
+/** Returns "Jan 4", or "Dec 14, 2025" where the year is not implied. */
 export function formatShortDate(date: IsoDate, today: IsoDate): string {
-  const formatter = isSameYear(date, today) ? shortDateFormatter : shortDateWithYearFormatter;
+  const formatter = isYearImplied(date, today) ? shortDateFormatter : shortDateWithYearFormatter;
   return formatter.format(Date.parse(date));
 }
 
@@ -46,9 +51,9 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   return getRelativeDayName(date, today) ?? formatShortDate(date, today);
 }
 
-/** Returns "Today", "Yesterday", "Monday, Jan 4", or the long date outside the current year. */
+/** Returns "Today", "Yesterday", "Monday, Jan 4", or the long date where the year is not implied. */
 export function formatDayHeading(date: IsoDate, today: IsoDate): string {
-  const formatter = isSameYear(date, today) ? weekdayFormatter : longDateFormatter;
+  const formatter = isYearImplied(date, today) ? weekdayFormatter : longDateFormatter;
   return getRelativeDayName(date, today) ?? formatter.format(Date.parse(date));
 }
 

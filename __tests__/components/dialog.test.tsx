@@ -85,3 +85,26 @@ describe('a destructive dialog', () => {
     expect(screen.queryByText(OPTIONS.title)).toBeNull();
   });
 });
+
+describe('the scrim', () => {
+  function pressScrimAfter(delayMs) {
+    void requestConfirmations(1);
+    act(() => jest.advanceTimersByTime(delayMs));
+    fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('ignores the second tap of the double tap that opened it', () => {
+    pressScrimAfter(DURATION_MS.doubleTap - 1);
+
+    expect(screen.getByText(OPTIONS.title)).toBeOnTheScreen();
+  });
+
+  test('cancels on a later tap', () => {
+    pressScrimAfter(DURATION_MS.doubleTap);
+
+    expect(screen.queryByText(OPTIONS.title)).toBeNull();
+  });
+});

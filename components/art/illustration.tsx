@@ -12,6 +12,7 @@ import { drawStars } from './scenes';
 const WIDTH = 264;
 const HEIGHT = 144;
 const GROUND_TOP = 126;
+const COMPACT_SCALE = 2 / 3;
 
 function placeSprite(
   name: SpriteName,
@@ -66,8 +67,13 @@ const PLACEMENTS = {
 
 export type IllustrationName = keyof typeof PLACEMENTS;
 
+interface IllustrationProps {
+  name: IllustrationName;
+  isCompact?: boolean;
+}
+
 /** A small scene for an empty or error state. */
-export const Illustration = memo(function Illustration({ name }: { name: IllustrationName }) {
+export const Illustration = memo(function Illustration({ name, isCompact }: IllustrationProps) {
   const { scheme } = useTheme();
   const colors = SCENE_COLORS[scheme];
   const isNight = scheme === 'dark';
@@ -78,7 +84,15 @@ export const Illustration = memo(function Illustration({ name }: { name: Illustr
     { color: colors.meadow, path: createRectPath(0, GROUND_TOP, WIDTH, 12) },
     ...drawSprites([...skySprites, ...PLACEMENTS[name]], scheme),
   ];
-  return <PixelCanvas layers={layers} width={WIDTH} height={HEIGHT} style={styles.canvas} />;
+  return (
+    <PixelCanvas
+      layers={layers}
+      width={WIDTH}
+      height={HEIGHT}
+      scale={isCompact ? COMPACT_SCALE : 1}
+      style={styles.canvas}
+    />
+  );
 });
 
 const styles = StyleSheet.create({ canvas: { alignSelf: 'center' } });

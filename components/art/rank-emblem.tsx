@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { SpriteName } from '@/assets/sprites/sprites';
 import { BORDER_WIDTH } from '@/constants/layout';
 import { UPCOMING_EMBLEM_COLORS } from '@/constants/scene-colors';
 import { TONES } from '@/constants/theme';
@@ -9,18 +8,18 @@ import { Sprite } from './sprite';
 
 export type RankStatus = 'passed' | 'current' | 'upcoming';
 
-const SPRITE_NAMES: SpriteName[] = [
-  'paw',
-  'compass',
-  'campfire',
-  'summit',
-  'star',
-  'shelter',
-  'leaf',
-  'canoe',
-  'owl',
-  'trophy',
-];
+const EMBLEMS = [
+  { sprite: 'paw', tone: 'green' },
+  { sprite: 'compass', tone: 'blue' },
+  { sprite: 'campfire', tone: 'orange' },
+  { sprite: 'summit', tone: 'pink' },
+  { sprite: 'star', tone: 'violet' },
+  { sprite: 'shelter', tone: 'green' },
+  { sprite: 'leaf', tone: 'yellow' },
+  { sprite: 'canoe', tone: 'blue' },
+  { sprite: 'owl', tone: 'pink' },
+  { sprite: 'trophy', tone: 'violet' },
+] as const;
 
 const TILE_COLORS = {
   passed: TONES.green,
@@ -35,15 +34,17 @@ export const EMBLEM_SIZES = {
 } as const;
 
 interface RankEmblemProps {
-  /** The rank's zero-based position in the catalog. The sprites repeat after the tenth. */
+  /** The rank's zero-based position in the catalog. The emblems repeat after the tenth. */
   index: number;
+  /** Colors the tile by a youth's progress instead of by `index`. */
   status?: RankStatus;
   size?: keyof typeof EMBLEM_SIZES;
 }
 
-export function RankEmblem({ index, status = 'current', size = 'md' }: RankEmblemProps) {
+export function RankEmblem({ index, status, size = 'md' }: RankEmblemProps) {
   const { length, radius, spriteScale } = EMBLEM_SIZES[size];
-  const { fill, border, edge } = TILE_COLORS[status];
+  const { sprite, tone } = EMBLEMS[index % EMBLEMS.length] ?? EMBLEMS[0];
+  const { fill, border, edge } = status ? TILE_COLORS[status] : TONES[tone];
   return (
     <View
       style={[
@@ -52,7 +53,7 @@ export function RankEmblem({ index, status = 'current', size = 'md' }: RankEmble
         { backgroundColor: fill, borderColor: border, borderBottomColor: edge },
       ]}
     >
-      <Sprite name={SPRITE_NAMES[index % SPRITE_NAMES.length] ?? 'paw'} scale={spriteScale} />
+      <Sprite name={sprite} scale={spriteScale} />
     </View>
   );
 }

@@ -8,15 +8,19 @@ interface SceneOptions {
   width: number;
   height: number;
   scheme: ColorScheme;
+  /** The width at each side that has no stars. */
+  starMargin?: number;
 }
 
 const STAR_COUNT = 22;
+/** Clears the icon button in each corner of a header. */
+const HEADER_STAR_MARGIN = 56;
 
 /** Scatters stars with irrational strides, so that they look random but never move. */
-export function drawStars({ width, height, scheme }: SceneOptions): Layer {
+export function drawStars({ width, height, scheme, starMargin = 0 }: SceneOptions): Layer {
   const paths = Array.from({ length: STAR_COUNT }, (_, index) => {
     const size = index % 4 === 0 ? 3 : 2;
-    const x = Math.round(((0.1 + index * 0.7549) % 1) * width);
+    const x = starMargin + Math.round(((0.1 + index * 0.7549) % 1) * (width - 2 * starMargin));
     const y = Math.round(((0.3 + index * 0.5698) % 1) * height * 0.7);
     return createRectPath(x, y, size, size);
   });
@@ -90,7 +94,7 @@ export function drawStepScene(options: SceneOptions): Layer[] {
   const bounds = { left: 0, right: width, bottom };
 
   return [
-    ...drawSkyDetails(options, width * 0.33, 25),
+    ...drawSkyDetails({ ...options, starMargin: HEADER_STAR_MARGIN }, width * 0.33, 25),
     ...drawMountain({ peakX: width * 0.86, peakY: 60, bottom, snowRowCount: 2 }, colors),
     ...drawMountain({ peakX: width * 0.57, peakY: 15, bottom, snowRowCount: 6 }, colors),
     drawGround(colors.ridge, bounds, (x) => bottom - 45 - 8 * Math.cos(x / 30)),

@@ -39,5 +39,5 @@ export function CatalogMenu({
       onPress: onOpenArchive,
     },
   ];
-  return <ActionMenu title="Catalog" actions={actions} onClose={onClose} />;
+  return <ActionMenu title="Ranks and requirements" actions={actions} onClose={onClose} />;
 }

@@ -1,13 +1,13 @@
 import type { RankOutline } from '@/domain/catalog-outline';
 import type { RankDraft } from '@/domain/commands/edit-catalog';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatYouthCount } from '@/domain/text';
 import { joinDetails } from '@/utils/format-name';
 
 /** Returns "10 requirements · 8 youth". */
 export function formatRankCounts({ requirements, youthCount }: RankOutline): string {
   return joinDetails([
     formatCount(requirements.length, 'requirement'),
-    youthCount > 0 && `${youthCount} youth`,
+    youthCount > 0 && formatYouthCount(youthCount),
   ]);
 }
 

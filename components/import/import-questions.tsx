@@ -98,7 +98,7 @@ export function describeRankQuestion(
   { rankName, youthCount, ranks }: RankQuestion,
   onAnswer: (rankId: string | null) => void,
 ): ChoiceQuestion {
-  const subject = youthCount === 1 ? '1 youth has' : `${youthCount} youth have`;
+  const subject = formatCount(youthCount, 'youth has', 'youth have');
   const rankChoices = ranks.map(({ id, name }, index): Choice => ({
     key: id,
     title: name,

@@ -15,7 +15,7 @@ import type { DuplicateRow } from '@/domain/roster-import/duplicates';
 import type { AddedRow, ImportPreview } from '@/domain/roster-import/import-step';
 import type { SkippedRow } from '@/domain/roster-import/parse-rows';
 import { listNameSplits, type PersonName } from '@/domain/roster-import/split-name';
-import { getFullName } from '@/domain/text';
+import { formatYouthCount, getFullName } from '@/domain/text';
 import { useToday } from '@/hooks/use-today';
 
 import { AddedYouthRow } from './added-youth-row';
@@ -121,7 +121,7 @@ export function PreviewStep({
       {added.length > 0 ? (
         <Footer hint="Untick anyone who is not one of your youth.">
           <PixelButton
-            label={`Add ${includedRows.length} youth`}
+            label={`Add ${formatYouthCount(includedRows.length)}`}
             isDisabled={includedRows.length === 0}
             onPress={() => onConfirm(includedRows)}
           />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/components/art/illustration';
 import { SPACING } from '@/constants/layout';
+import { useIsShortWindow } from '@/hooks/use-short-window';
 
 import { AppText } from './app-text';
 import { Column } from './column';
@@ -17,9 +18,10 @@ interface EmptyStateProps {
 
 /** Centers itself in a `ScrollContent` or in a list's `ListEmptyComponent`. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  const isCompact = useIsShortWindow();
   return (
-    <Column gap="xl" style={styles.container}>
-      <Illustration name={illustration} />
+    <Column gap={isCompact ? 'md' : 'xl'} style={[styles.container, !isCompact && styles.padding]}>
+      <Illustration name={illustration} isCompact={isCompact} />
       <Column>
         <AppText role="heading" variant="heading" isCentered>
           {title}
@@ -36,10 +38,6 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xl,
-  },
+  container: { flexGrow: 1, justifyContent: 'center' },
+  padding: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xl },
 });

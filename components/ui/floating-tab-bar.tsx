@@ -9,6 +9,7 @@ import { BORDER_WIDTH, ICON_SIZE, RADIUS, SIZE, SPACING } from '@/constants/layo
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useHaptics } from '@/hooks/use-haptics';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { useToastClearance } from '@/hooks/use-toast-clearance';
 
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
@@ -19,10 +20,14 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useToastClearance();
 
   return (
     <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={(event) => {
+        reportHeight?.(event.nativeEvent.layout.height);
+        reportLayout(event);
+      }}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
       <View style={styles.backdrop} />

@@ -17,6 +17,8 @@ const APPEARANCES = {
 interface PixelButtonProps {
   label: string;
   onPress: () => void;
+  /** Replaces `label` for screen readers where the visible word needs context. */
+  accessibilityLabel?: string;
   variant?: 'primary' | 'secondary' | 'danger';
   icon?: IconName;
   isDisabled?: boolean;
@@ -27,6 +29,7 @@ interface PixelButtonProps {
 export function PixelButton({
   label,
   onPress,
+  accessibilityLabel = label,
   variant = 'primary',
   icon,
   isDisabled = false,
@@ -39,7 +42,7 @@ export function PixelButton({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

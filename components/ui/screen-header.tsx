@@ -21,7 +21,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="xs" style={[styles.header, !!subtitle && styles.headerWithSubtitle]}>
       {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
       <Column gap="xxs" isFlexible style={!onBack && styles.titlesWithoutBack}>
         {!!title && <PixelHeading size="small">{title}</PixelHeading>}
@@ -34,5 +34,6 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZE.row, padding: SPACING.xs },
+  headerWithSubtitle: { paddingBottom: SPACING.md },
   titlesWithoutBack: { paddingLeft: SPACING.md },
 });

@@ -24,7 +24,8 @@ export function SearchField({ value, onChangeText, label = 'Search', style }: Se
 
   return (
     <Row gap="xs" style={[inputStyles.box, styles.box, isFocused && inputStyles.focusedBox, style]}>
-      <Icon name="search" color="textMuted" />
+      {/* In use, the field gives the icon's width to the text. */}
+      {!isFocused && value === '' && <Icon name="search" color="textMuted" />}
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -56,7 +57,7 @@ export function SearchField({ value, onChangeText, label = 'Search', style }: Se
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: SIZE.touchTarget, paddingLeft: SPACING.sm, paddingRight: 0 },
+  box: { minHeight: SIZE.touchTarget, paddingLeft: SPACING.md, paddingRight: 0 },
   clearButton: { marginVertical: -BORDER_WIDTH.regular },
   input: { flex: 1, width: 0, alignSelf: 'stretch', padding: 0 },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { useSlideIn } from '@/hooks/use-slide-in';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { useToastClearance } from '@/hooks/use-toast-clearance';
 
 import { AppText } from './app-text';
 import { Caption } from './caption';
@@ -47,6 +48,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSlideIn(ENTRANCE_DISTANCE);
+  const reportFooterLayout = useToastClearance();
   const dragResponder = useMemo(() => createDragResponder(offset, onClose), [offset, onClose]);
 
   return (
@@ -54,10 +56,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
       <Scrim onPress={onClose} />
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[
-          styles.panel,
-          { paddingBottom: insets.bottom + SPACING.md, transform: [{ translateY: offset }] },
-        ]}
+        style={[styles.panel, { transform: [{ translateY: offset }] }]}
       >
         <View {...dragResponder.panHandlers} style={styles.handleArea}>
           <View style={styles.handle} />
@@ -74,7 +73,12 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           </Row>
           {children}
         </FormScrollView>
-        {!!footer && <Column style={styles.footer}>{footer}</Column>}
+        <Column
+          onLayout={reportFooterLayout}
+          style={[!!footer && styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          {footer}
+        </Column>
       </Animated.View>
     </KeyboardSafeView>
   );

@@ -1,8 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZE, SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { SPACING } from '@/constants/layout';
 import { useToastHost } from '@/hooks/use-toast';
 
 import { KeyboardSafeView } from './keyboard-safe-view';
@@ -10,16 +9,16 @@ import { ToastView } from './toast-view';
 
 /** Renders the toast above the tab bar, footer and keyboard. Mount it after the navigator. */
 export function ToastHost() {
-  const { toast, dismissToast } = useToastHost();
+  const { toast, bottomBarHeight, dismissToast } = useToastHost();
   const insets = useSafeAreaInsets();
-  const footerScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE.pixel);
 
   return (
     <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.container]}>
       {toast && (
         <View
+          testID="toast"
           style={{
-            marginBottom: insets.bottom + SIZE.toastClearance * footerScale,
+            marginBottom: Math.max(bottomBarHeight, insets.bottom) + SPACING.sm,
             pointerEvents: toast.action ? 'auto' : 'none',
           }}
         >

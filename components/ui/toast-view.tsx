@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { Animated } from 'react-native';
 
-import { DURATION_MS, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import type { Toast } from '@/contexts/toast-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSlideIn } from '@/hooks/use-slide-in';
@@ -22,13 +21,8 @@ export function ToastView({ toast, onDismiss }: ToastViewProps) {
   const offset = useSlideIn(SPACING.lg);
   const isError = toast.tone === 'error';
   const color = isError ? 'onDanger' : 'onInverse';
-  const durationMs = action || isError ? DURATION_MS.longToast : DURATION_MS.toast;
 
   useAnnouncement(message);
-  useEffect(() => {
-    const timeout = setTimeout(() => onDismiss(id), durationMs);
-    return () => clearTimeout(timeout);
-  }, [id, durationMs, onDismiss]);
 
   return (
     <Animated.View
@@ -58,7 +52,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: SIZE.button,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.softShadow}`,

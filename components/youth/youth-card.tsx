@@ -64,7 +64,9 @@ export const YouthCard = memo(function YouthCard({
         <Column gap="xxs" isFlexible>
           <Row align="flex-start">
             <Row gap="xs" justify="space-between" isWrapping style={styles.title}>
-              <AppText variant="name">{name}</AppText>
+              <AppText variant="name" style={styles.name}>
+                {name}
+              </AppText>
               {milestone && <Badge label={milestone.label} tone={milestone.tone} />}
             </Row>
             <AppText variant="bodyStrong">{percentText}</AppText>
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   title: { flex: 1 },
+  name: { maxWidth: '100%' },
   details: { marginBottom: SPACING.xxs },
 });

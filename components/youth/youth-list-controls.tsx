@@ -27,7 +27,7 @@ export function YouthListControls({
         label="Search youth"
         value={query}
         onChangeText={onChangeQuery}
-        style={[styles.search, query !== '' && styles.activeSearch]}
+        style={styles.search}
       />
       <SegmentedControl
         label="Sort by"
@@ -42,5 +42,4 @@ export function YouthListControls({
 const styles = StyleSheet.create({
   // The sort control wraps onto its own line where it would leave the field less than its basis.
   search: { flexGrow: 1, flexBasis: '38%' },
-  activeSearch: { flexBasis: '48%' },
 });

@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/ui/icon-button';
 import { TabHeader } from '@/components/ui/tab-header';
 import { ROLE_LABELS } from '@/domain/labels';
+import { formatYouthCount } from '@/domain/text';
 import { useAreRemindersBlocked } from '@/hooks/use-notification-permission';
 import { useMembership, useSectionSummary } from '@/hooks/use-section';
 import { useConnection, useUnsentCounts } from '@/hooks/use-sync';
@@ -26,7 +27,7 @@ export function YouthListHeader({
   const { pendingCount } = useUnsentCounts(sectionId);
   // Offline, the banner gives the pending count.
   const isSending = useConnection() !== 'offline' && pendingCount > 0;
-  const summary = youthCount > 0 ? `${youthCount} youth` : ROLE_LABELS[role];
+  const summary = youthCount > 0 ? formatYouthCount(youthCount) : ROLE_LABELS[role];
 
   return (
     <TabHeader

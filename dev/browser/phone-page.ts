@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 
+import { THEMES } from '@/constants/theme';
 import type { PreviewOptions } from '@/dev/automation';
 import { PREVIEW_URL, type Environment } from '@/dev/servers/environments';
 
@@ -30,6 +31,9 @@ const SYSTEM_FONT_CSS = Object.entries(INTER_STYLE_BY_WEIGHT)
       `@font-face { font-family: "Segoe UI"; font-weight: ${weight}; src: local("Inter-${style}"); }`,
   )
   .join('\n');
+
+/** react-native-web ignores `thumbColor` while a switch is on, and draws the thumb teal. */
+const SWITCH_THUMB_CSS = `:has(+ [role="switch"]) { background-color: ${THEMES.light.colors.switchThumb} !important; }`;
 
 async function loadPreview(page: Page): Promise<void> {
   const [bundleResponse] = await Promise.all([
@@ -74,7 +78,7 @@ export async function openPhonePage(
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(css);
     document.adoptedStyleSheets = [styleSheet];
-  }, SYSTEM_FONT_CSS);
+  }, SYSTEM_FONT_CSS + SWITCH_THUMB_CSS);
 
   await loadPreview(page);
   return page;

@@ -40,9 +40,11 @@ async function runAtWidth(
   onCapture: (name: string, image: Buffer) => void,
 ): Promise<void> {
   const sample = await seedSampleData(adminApp);
-  const page = await openPhonePage(browser, SCREENSHOT_ENVIRONMENT, width, (message) =>
-    console.error(`${scenario.name}: page error: ${message}`),
-  );
+  const expectedErrors: RegExp[] = [];
+  const page = await openPhonePage(browser, SCREENSHOT_ENVIRONMENT, width, (message) => {
+    if (expectedErrors.some((pattern) => pattern.test(message))) return;
+    console.error(`${scenario.name}: page error: ${message}`);
+  });
 
   async function capture(name: string): Promise<void> {
     await page.waitForTimeout(TRANSITION_DURATION_MS);
@@ -59,6 +61,7 @@ async function runAtWidth(
       page,
       sample,
       capture,
+      expectPageError: (pattern) => expectedErrors.push(pattern),
       firestore: getFirestore(adminApp),
       signIn: (name) => signInWithoutCode(page, adminApp, sample.accounts[name].email),
       setOffline: (isOffline) => setOffline(page, isOffline),

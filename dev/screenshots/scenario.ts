@@ -20,6 +20,8 @@ export interface ScenarioContext {
   waitForText: (text: string | RegExp) => Promise<void>;
   /** Scrolls the content at the center of the screen down by `distance` points. */
   scroll: (distance: number) => Promise<void>;
+  /** Keeps page errors that match `pattern` out of the output, for the rest of the scenario. */
+  expectPageError: (pattern: RegExp) => void;
   /** Saves the screen in each theme. `name` must be unique across all scenarios. */
   capture: (name: string) => Promise<void>;
 }

@@ -26,11 +26,10 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
 
 /** Adds the documents of one section to `documents`, in the stored format. */
 export class SectionBuilder {
-  readonly sectionId = randomUUID();
-
   constructor(
     readonly documents: SeedDocuments,
     private readonly now: EpochMs,
+    readonly sectionId: string = randomUUID(),
   ) {}
 
   getPastTime(daysAgo: number, minutesAgo = 0): EpochMs {

@@ -5,7 +5,7 @@ import {
   getReactNativePersistence,
   type Persistence,
 } from 'firebase/auth';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import { NativeDatePicker } from '@/components/ui/native-date-picker';
 import type { DatePickerComponent } from '@/contexts/date-picker-context';
@@ -23,6 +23,7 @@ export interface PlatformAdapters {
   authPersistence: Persistence;
   datePicker: DatePickerComponent;
   setNativeColorScheme: typeof Appearance.setColorScheme;
+  isScreenReaderEnabled: typeof AccessibilityInfo.isScreenReaderEnabled;
   /** Replacements for the device dependencies that this platform lacks. */
   standIns: Partial<Dependencies>;
 }
@@ -33,6 +34,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     authPersistence: getReactNativePersistence(AsyncStorage),
     datePicker: NativeDatePicker,
     setNativeColorScheme: Appearance.setColorScheme,
+    isScreenReaderEnabled: AccessibilityInfo.isScreenReaderEnabled,
     standIns: {},
   };
 }
@@ -43,6 +45,8 @@ export function createBrowserAdapters(): PlatformAdapters {
     authPersistence: browserLocalPersistence,
     datePicker: BrowserDatePicker,
     setNativeColorScheme: () => {},
+    // react-native-web always resolves true.
+    isScreenReaderEnabled: async () => false,
     standIns: { files: browserFileGateway, notifier: new MemoryNotifier() },
   };
 }

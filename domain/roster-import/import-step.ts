@@ -2,6 +2,7 @@ import { groupBy } from '@/domain/collections';
 import type { RankDraft } from '@/domain/commands/edit-catalog';
 import type { YouthDraft } from '@/domain/commands/edit-roster';
 import type { IsoDate, Rank } from '@/domain/documents';
+import { listPatrols, unifyPatrolNames } from '@/domain/patrols';
 import type { SectionView } from '@/domain/section-view';
 import { foldText, getFullName } from '@/domain/text';
 
@@ -121,7 +122,7 @@ export function getImportStep(
     step: 'preview',
     ranks,
     newRanks,
-    added: added.sort(compareRowNumbers),
+    added: unifyPatrolNames(added.sort(compareRowNumbers), listPatrols(view.activeYouth)),
     duplicates,
     skipped: skipped.sort(compareRowNumbers),
   };

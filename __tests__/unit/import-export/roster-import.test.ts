@@ -174,3 +174,27 @@ test('an exported roster imports again unchanged', () => {
     { seed: 1, numRuns: 200 },
   );
 });
+
+describe('patrol spelling', () => {
+  function listImportedPatrolNames(section, patrolNames) {
+    const rows = patrolNames.map((name, index) => `Ivy,Park ${index},2015-01-01,Voyager,${name}`);
+    const text = ['First name,Last name,Birth date,Rank,Patrol', ...rows].join('\n');
+    return getStep(section, text).added.map(({ patrolName }) => patrolName);
+  }
+
+  test('follows the most common one in the list', () => {
+    const patrolNames = listImportedPatrolNames(new TestSection(), ['red', 'Red', '', 'Red']);
+
+    expect(patrolNames).toEqual(['Red', 'Red', '', 'Red']);
+  });
+
+  test("follows the section's existing patrol", () => {
+    const section = new TestSection();
+    const details = { firstName: 'Kai', lastName: 'Ito', birthDate: '2015-01-01' };
+    section.save(
+      importYouth([{ ...details, patrolName: 'Red', rankId: section.getRankId('Voyager') }]),
+    );
+
+    expect(listImportedPatrolNames(section, ['red', 'red'])).toEqual(['Red', 'Red']);
+  });
+});

@@ -49,7 +49,7 @@ export function CatalogEditorScreen({ navigation }: SectionScreenProps<'CatalogE
   return (
     <Screen>
       <ScreenHeader
-        title="Catalog"
+        title="Ranks"
         subtitle={hasRanks ? formatCatalogCounts(drafts) : view.section.name}
         onBack={() => navigation.goBack()}
         actions={

@@ -6,7 +6,7 @@ import { fetchSignInCode } from '@/dev/servers/inbox-client';
 import { getRequired } from '@/domain/collections';
 
 export const scenarios: Scenarios = {
-  'sign-in': async ({ press, fill, waitForText, setOffline, capture, sample }) => {
+  'sign-in': async ({ press, fill, waitForText, setOffline, expectPageError, capture, sample }) => {
     const { email } = sample.accounts.newUser;
     await waitForText('No password');
     await capture('sign-in');
@@ -33,6 +33,7 @@ export const scenarios: Scenarios = {
 
     await press('Join with a code');
     await fill('Invite code', sample.inviteCodes.expired);
+    expectPageError(/status of 400/);
     await press('Join section');
     await waitForText('This code is no longer valid');
     await capture('join-expired');

@@ -18,6 +18,20 @@ export const scenarios: Scenarios = {
     await capture('youth-list-no-match');
   },
 
+  'youth-list-swipe': async ({ signIn, press, capture, page, sample }) => {
+    await signIn('coordinator');
+    await press(sample.troop.name);
+    await press('Not now');
+    const row = page.getByRole('button', { name: /^Amara Diallo/ });
+    await row.hover({ position: { x: 200, y: 30 } });
+    await page.mouse.down();
+    const bounds = await row.boundingBox();
+    if (!bounds) throw new Error('The row to swipe has no bounding box.');
+    await page.mouse.move(bounds.x + 40, bounds.y + 30, { steps: 12 });
+    await page.mouse.up();
+    await capture('youth-list-swipe');
+  },
+
   'progress-map': async ({ signIn, press, fill, waitForText, scroll, setOffline, capture }) => {
     await signIn('leader');
     await press(/^3rd Riverside Troop/);

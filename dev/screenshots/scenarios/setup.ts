@@ -11,6 +11,11 @@ Kai Ito,,Newcomer,Ravens,555 0105
 Ivy Park,05/05/${BIRTH_YEAR},Newcomer,,555 0106
 Ivy Park,05/05/${BIRTH_YEAR},Newcomer,,555 0106`;
 
+const LARGE_ROSTER_TEXT = [
+  'First name,Last name,Birth date,Rank',
+  ...Array.from({ length: 2000 }, (_, index) => `Kai,Ito ${index},${BIRTH_YEAR}-03-04,Newcomer`),
+].join('\n');
+
 async function chooseFile({ page, press }: ScenarioContext, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await press('Choose a file');
@@ -114,6 +119,24 @@ export const scenarios: Scenarios = {
     await press('Add 4 youth');
     await waitForText('4 youth added');
     await capture('import-done');
+  },
+
+  'import-progress': async (context) => {
+    const { press, waitForText, setOffline, capture } = context;
+    await createSection(context);
+    await press('Activity');
+    await waitForText('Nothing recorded yet');
+    await capture('activity-empty');
+
+    await press('Go to youth');
+    await setOffline(true);
+    await press('Set up youth');
+    await chooseFile(context, LARGE_ROSTER_TEXT);
+    await press('Use the starter catalog');
+    await press('Use these ranks');
+    await press(/^Add [\d,]+ youth$/);
+    await waitForText('% done');
+    await capture('import-progress');
   },
 
   reports: async (context) => {
