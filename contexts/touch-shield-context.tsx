@@ -7,25 +7,30 @@ import { DURATION_MS } from '@/constants/layout';
 export const BlockTouchesContext = createContext(() => {});
 
 /**
- * Covers `children` for `DURATION_MS.doubleTap` after each `blockTouches` call, so that the second
- * tap of a double tap cannot act on what the first one revealed.
+ * Covers its earlier siblings for `DURATION_MS.doubleTap` after it mounts, so that the second tap
+ * of a double tap cannot act on what the first one revealed.
  */
-export function TouchShieldProvider({ children }: { children: ReactNode }) {
-  const [requestCount, setRequestCount] = useState(0);
-  const blockTouches = useCallback(() => setRequestCount((count) => count + 1), []);
+export function TouchShield() {
+  const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
-    if (requestCount === 0) return;
-    const timeout = setTimeout(() => setRequestCount(0), DURATION_MS.doubleTap);
+    const timeout = setTimeout(() => setIsActive(false), DURATION_MS.doubleTap);
     return () => clearTimeout(timeout);
-  }, [requestCount]);
+  }, []);
+
+  if (!isActive) return null;
+  return <View testID="touch-shield" collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
+/** Mounts a new `TouchShield` above `children` on each `blockTouches` call. */
+export function TouchShieldProvider({ children }: { children: ReactNode }) {
+  const [callCount, setCallCount] = useState(0);
+  const blockTouches = useCallback(() => setCallCount((count) => count + 1), []);
 
   return (
     <BlockTouchesContext value={blockTouches}>
       {children}
-      {requestCount > 0 && (
-        <View testID="touch-shield" collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+      {callCount > 0 && <TouchShield key={callCount} />}
     </BlockTouchesContext>
   );
 }

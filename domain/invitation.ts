@@ -1,9 +1,14 @@
 import { DAY_MS, HOUR_MS } from './dates';
 import type { EpochMs } from './documents';
-import { INVITE_CODE_LENGTH } from './invite-code';
+import {
+  generatedInviteCodeSchema,
+  INVITE_CODE_LENGTH,
+  typedInviteCodeSchema,
+} from './invite-code';
 import { formatCount } from './text';
 
 const LINK_PATH_PATTERN = new RegExp(`/join/([a-z0-9]{${INVITE_CODE_LENGTH}})(?![a-z0-9])`, 'i');
+const FORMATTED_CODE_PATTERN = /\b[a-z0-9]{4}[\u2010-\u2015-][a-z0-9]{4}\b/gi;
 
 /** Returns "ABCD-EFGH", which is easier to read aloud and to type. */
 export function formatInviteCode(code: string): string {
@@ -18,6 +23,18 @@ export function getInviteLinkPath(code: string): string {
 /** Returns the code of the first invite link in `text`, or null if it has none. */
 export function findLinkedInviteCode(text: string): string | null {
   return LINK_PATH_PATTERN.exec(text)?.[1]?.toUpperCase() ?? null;
+}
+
+/** Returns the code of the first invite link in `text`, else its only formatted code, else null. */
+export function findPastedInviteCode(text: string): string | null {
+  const [code = null, ...otherCodes] = new Set(
+    (text.match(FORMATTED_CODE_PATTERN) ?? [])
+      // A match with lowercase letters and no digit is a word, such as "next-week".
+      .filter((match) => /\d/.test(match) || match === match.toUpperCase())
+      .map((match) => typedInviteCodeSchema.parse(match))
+      .filter((candidate) => generatedInviteCodeSchema.safeParse(candidate).success),
+  );
+  return findLinkedInviteCode(text) ?? (otherCodes.length === 0 ? code : null);
 }
 
 /** Returns "7 days left" or "5 hours left". */

@@ -15,6 +15,8 @@ export interface ProgressRecord {
   state: ProgressState;
   date: IsoDate | null;
   note: string;
+  /** Null while `note` is empty. */
+  noteAuthorId: string | null;
   completedByUserId: string | null;
   syncState: SyncState;
   /** Oldest first. Includes failed revisions, which have no effect, and omits undone ones. */
@@ -27,9 +29,13 @@ function isBlockedRevert(revision: ProgressRevision, completedByUserId: string |
   return leavesDone && revision.authorId !== completedByUserId && !revision.isCoordinatorOverride;
 }
 
+/** A pending revision and its pending undo cancel out: they change nothing on other devices. */
 function getRecordSyncState(revisions: readonly ProgressRevision[]): SyncState {
   if (revisions.some(isFailed)) return 'failed';
-  return revisions.some((revision) => revision.outboxState === 'pending') ? 'pending' : 'synced';
+  const pendingRevisions = revisions.filter(({ outboxState }) => outboxState === 'pending');
+  const isCanceledOut = ({ id, undoneId }: ProgressRevision) =>
+    pendingRevisions.some((other) => other.undoneId === id || other.id === undoneId);
+  return pendingRevisions.every(isCanceledOut) ? 'synced' : 'pending';
 }
 
 /** Merges the revisions of one record. The result does not depend on the order of `revisions`. */
@@ -69,6 +75,7 @@ export function resolveProgressRecord(revisions: readonly ProgressRevision[]): P
     state,
     date,
     note,
+    noteAuthorId: noteRevision?.note ? noteRevision.authorId : null,
     completedByUserId,
     syncState: getRecordSyncState(revisions),
     history,

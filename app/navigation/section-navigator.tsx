@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 
-import { MessageScreen } from '@/components/shell/message-screen';
-import { EmptyState } from '@/components/ui/empty-state';
-import { PixelButton } from '@/components/ui/pixel-button';
+import { RemovedScreen } from '@/components/shell/removed-screen';
 import { MembershipContext } from '@/contexts/section-context';
 import { useServices } from '@/hooks/use-services';
 import { useMemberships } from '@/hooks/use-session';
@@ -19,17 +17,7 @@ export function SectionNavigator({ navigation, route }: RootScreenProps<'Section
   useEffect(() => preferences.update({ lastSectionId: sectionId }), [preferences, sectionId]);
 
   if (!membership) {
-    return (
-      <MessageScreen>
-        <EmptyState
-          illustration="storm"
-          title="You are no longer in this section"
-          message="Its records have been removed from this phone. If that is a mistake, ask the coordinator for a new code."
-        >
-          <PixelButton label="My sections" onPress={() => navigation.popToTop()} />
-        </EmptyState>
-      </MessageScreen>
-    );
+    return <RemovedScreen sectionId={sectionId} onOpenSections={() => navigation.popToTop()} />;
   }
   return (
     <MembershipContext value={membership}>

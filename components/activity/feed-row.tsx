@@ -1,8 +1,11 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { CardSegment, type SegmentPosition } from '@/components/ui/card-segment';
+import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/layout';
 import { listItemEntries, type FeedItem } from '@/domain/feed/feed-item';
 import { describeFeedItem, formatSentence } from '@/domain/feed/sentences';
 import { getFullName } from '@/domain/text';
@@ -13,6 +16,7 @@ import { feedRowStyles } from './feed-row-styles';
 import { FeedSummary, type FeedContext } from './feed-summary';
 import { GroupRow } from './group-row';
 import { hasPromotionCard, PromotionCard } from './promotion-card';
+import { UndoRecordButton } from './undo-record-button';
 
 interface FeedRowProps {
   item: FeedItem;
@@ -37,12 +41,22 @@ export const FeedRow = memo(function FeedRow({
       {item.type === 'group' ? (
         <GroupRow item={item} context={context} onOpenYouth={onOpenYouth} />
       ) : (
-        <Touchable onPress={() => onOpenYouth(item.youth.id)} style={feedRowStyles.row}>
-          <Avatar id={item.youth.id} name={getFullName(item.youth)} />
-          <FeedSummary item={item} context={context}>
-            {item.type === 'record' && <MergeNotes item={item} authors={context} />}
-          </FeedSummary>
-        </Touchable>
+        <Row gap="xxs" align="flex-start">
+          <Touchable
+            onPress={() => onOpenYouth(item.youth.id)}
+            style={[feedRowStyles.row, styles.summary]}
+          >
+            <Avatar id={item.youth.id} name={getFullName(item.youth)} />
+            <FeedSummary item={item} context={context}>
+              {item.type === 'record' && <MergeNotes item={item} authors={context} />}
+            </FeedSummary>
+          </Touchable>
+          {item.type === 'record' && (
+            <View style={styles.undo}>
+              <UndoRecordButton item={item} />
+            </View>
+          )}
+        </Row>
       )}
       {item.syncState === 'failed' && (
         <FailedDocumentActions
@@ -53,3 +67,5 @@ export const FeedRow = memo(function FeedRow({
     </CardSegment>
   );
 });
+
+const styles = StyleSheet.create({ summary: { flex: 1 }, undo: { paddingTop: SPACING.sm } });

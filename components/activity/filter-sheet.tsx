@@ -1,13 +1,17 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
+import { Caption } from '@/components/ui/caption';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { GroupLabel } from '@/components/ui/group-label';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
+import { SearchField } from '@/components/ui/search-field';
 import type { FeedFilter } from '@/domain/feed/feed';
+import { listYouthChoices } from '@/domain/feed/youth-choices';
 import { getAuthorName } from '@/domain/section-view';
 import { compareText, getFullName } from '@/domain/text';
 import { useSection } from '@/hooks/use-section';
@@ -21,6 +25,8 @@ interface FilterSheetProps {
 
 export function FilterSheet({ filter, onClose }: FilterSheetProps) {
   const view = useSection();
+  const [query, setQuery] = useState('');
+  const { choices, omittedCount } = listYouthChoices(view.allYouth, query);
   const authors = view.members
     .filter(({ role }) => role !== 'youth')
     .sort((left, right) => compareText(left.displayName, right.displayName));
@@ -43,8 +49,11 @@ export function FilterSheet({ filter, onClose }: FilterSheetProps) {
         </ChipRow>
       </View>
       <View>
-        {view.allYouth.length > 0 && <GroupLabel>Youth</GroupLabel>}
-        {view.allYouth.map(({ youth, currentRank }) => (
+        <GroupLabel>Youth</GroupLabel>
+        <SearchField label="Search youth to filter by" value={query} onChangeText={setQuery} />
+      </View>
+      <View>
+        {choices.map(({ youth, currentRank }) => (
           <ListRow
             key={youth.id}
             title={getFullName(youth)}
@@ -59,6 +68,8 @@ export function FilterSheet({ filter, onClose }: FilterSheetProps) {
             onPress={() => toggleFilter('youthId', youth.id)}
           />
         ))}
+        {choices.length === 0 && <ListRow icon="search-off" title="No youth match" />}
+        {omittedCount > 0 && <Caption text={`Search to find the other ${omittedCount}.`} />}
       </View>
     </ModalSheet>
   );

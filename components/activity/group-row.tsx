@@ -6,15 +6,18 @@ import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SyncBadge } from '@/components/ui/sync-badge';
+import { TextButton } from '@/components/ui/text-button';
 import { ToneTile } from '@/components/ui/tone-tile';
 import { Touchable } from '@/components/ui/touchable';
 import { AVATAR_SIZE, SPACING } from '@/constants/layout';
-import type { GroupItem } from '@/domain/feed/feed-item';
+import { canUndoItem, type GroupItem } from '@/domain/feed/feed-item';
 import { getFullName } from '@/domain/text';
+import { useConfirmUndo } from '@/hooks/use-confirm-undo';
 
 import { MergeNotes } from './feed-notes';
 import { feedRowStyles } from './feed-row-styles';
 import { FeedSummary, type FeedContext } from './feed-summary';
+import { UndoRecordButton } from './undo-record-button';
 
 interface GroupRowProps {
   item: GroupItem;
@@ -24,6 +27,7 @@ interface GroupRowProps {
 
 export function GroupRow({ item, context, onOpenYouth }: GroupRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const confirmUndo = useConfirmUndo();
   const { records, isSingleYouth } = item;
   const [{ youth: firstYouth }] = records;
 
@@ -59,11 +63,19 @@ export function GroupRow({ item, context, onOpenYouth }: GroupRowProps) {
                 )
               }
               trailing={record.syncState !== 'synced' && <SyncBadge state={record.syncState} />}
+              trailingControl={<UndoRecordButton item={record} />}
               onPress={() => onOpenYouth(record.youth.id)}
             >
               <MergeNotes item={record} authors={context} />
             </ListRow>
           ))}
+          {canUndoItem(item, context.membership.userId) && (
+            <TextButton
+              label={`Undo all ${records.length}`}
+              icon="undo"
+              onPress={() => confirmUndo(records)}
+            />
+          )}
         </View>
       )}
     </>

@@ -5,10 +5,18 @@ import { formatCount } from '@/domain/text';
 
 interface NotSentNoticesProps {
   hasFailedItems: boolean;
+  /** Whether a failed item belongs to a section that the user is no longer in. */
+  canRejoin: boolean;
   unreadableSaveCount: number;
+  onRejoin: () => void;
 }
 
-export function NotSentNotices({ hasFailedItems, unreadableSaveCount }: NotSentNoticesProps) {
+export function NotSentNotices({
+  hasFailedItems,
+  canRejoin,
+  unreadableSaveCount,
+  onRejoin,
+}: NotSentNoticesProps) {
   return (
     <Column gap="md">
       {unreadableSaveCount > 0 && (
@@ -23,6 +31,12 @@ export function NotSentNotices({ hasFailedItems, unreadableSaveCount }: NotSentN
           These changes were not accepted, so no one else sees them and they do not count. That
           happens when you leave a section or your role changes.
         </AppText>
+      )}
+      {canRejoin && (
+        <Banner
+          message="Rejoin with a new code, then come back here to send them."
+          action={{ label: 'Rejoin', onPress: onRejoin }}
+        />
       )}
     </Column>
   );

@@ -41,7 +41,6 @@ export function GroupSaveFooter({ groupSave, saveLabel, noteHint }: GroupSaveFoo
 
   return (
     <Footer
-      isRaised
       hint={unchangedCount > 0 ? `${unchangedCount} selected already saved this way` : undefined}
     >
       <ChipRow>

@@ -36,7 +36,9 @@ export const OverdueRow = memo(function OverdueRow({
         subtitle={details}
         accessibilityLabel={`${name}, ${details}, ${status}`}
         leading={<Avatar id={youth.id} name={name} />}
-        trailing={<Badge tone="red" label={elapsedText || 'No records'} />}
+        trailing={
+          elapsedText ? <Badge tone="red" label={elapsedText} /> : <Badge label="No records" />
+        }
         hasChevron={false}
         onPress={() => onOpen(youth.id)}
       />

@@ -1,5 +1,5 @@
 import { Row } from '@/components/ui/row';
-import { getIntervalDays, listOverdueYouth } from '@/domain/plan/follow-up';
+import { getIntervalDays, hasAnyRecord, listOverdueYouth } from '@/domain/plan/follow-up';
 import { formatCount } from '@/domain/text';
 import { useSection } from '@/hooks/use-section';
 import { useToday } from '@/hooks/use-today';
@@ -15,6 +15,8 @@ interface PlanSummaryProps {
 export function PlanSummary({ readyCount, onOpenReady, onOpenFollowUp }: PlanSummaryProps) {
   const view = useSection();
   const today = useToday();
+  const hasRecords = hasAnyRecord(view);
+  const intervalText = formatCount(getIntervalDays(view), 'day');
   return (
     <Row align="stretch">
       <SummaryCard
@@ -26,9 +28,9 @@ export function PlanSummary({ readyCount, onOpenReady, onOpenFollowUp }: PlanSum
       />
       <SummaryCard
         count={listOverdueYouth(view, today).length}
-        label={`No record in ${formatCount(getIntervalDays(view), 'day')}`}
+        label={hasRecords ? `No record in ${intervalText}` : 'No record yet'}
         icon="hourglass-bottom"
-        tone="red"
+        tone={hasRecords ? 'red' : 'violet'}
         onPress={onOpenFollowUp}
       />
     </Row>

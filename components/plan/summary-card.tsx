@@ -27,9 +27,14 @@ export function SummaryCard({ count, label, icon, tone, onPress }: SummaryCardPr
       style={styles.card}
     >
       <Row justify="space-between">
-        <PixelText size="number" color={color}>
-          {count}
-        </PixelText>
+        {/* The pixel font's slashed zero is hard to read on its own. */}
+        {count > 0 ? (
+          <PixelText size="number">{count}</PixelText>
+        ) : (
+          <AppText variant="title" color={color}>
+            0
+          </AppText>
+        )}
         <Icon name={icon} size="lg" color={color} />
       </Row>
       <AppText variant="label" color={color}>

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/column';
 import { SPACING } from '@/constants/layout';
 import { listActiveRequirements } from '@/domain/catalog';
 import type { RankChange, Requirement } from '@/domain/documents';
+import { formatRecordNote } from '@/domain/record-note';
 import { getFullName } from '@/domain/text';
 import { getRankProgress, getRecord, type YouthProgress } from '@/domain/youth-progress';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -66,7 +67,7 @@ export function ProgressMap({
           state={record.state}
           syncState={record.syncState}
           status={formatRecordStatus(view, record, today)}
-          note={record.note}
+          note={formatRecordNote(view, record)}
           isLast={index === requirements.length - 1}
           onOpen={onOpenRequirement}
           onMarkDone={onMarkDone}

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { recordProgress } from '@/domain/commands/record-progress';
 import type { ProgressState } from '@/domain/documents';
+import { describeRevertPermission } from '@/domain/feed/sentences';
 import { MAX_LENGTH } from '@/domain/fields';
 import { canChangeState } from '@/domain/progress-record';
 import {
@@ -82,7 +83,7 @@ export function RecordEditor({ youth, requirement, record, subtitle, onClose }: 
       {isLocked && (
         <Banner
           icon="lock-outline"
-          message={`${completerName} marked this done. Only they or the coordinator can change it back.`}
+          message={`${completerName} marked this done. ${describeRevertPermission(view, record.completedByUserId)}`}
         />
       )}
       {edit?.isCoordinatorOverride && (

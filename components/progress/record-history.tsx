@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { FailedDocumentActions } from '@/components/activity/failed-actions';
 import { FeedNote } from '@/components/activity/feed-notes';
+import { UndoRecordButton } from '@/components/activity/undo-record-button';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
@@ -63,16 +64,19 @@ function HistoryRow({ item, isNoteReplaced, today }: HistoryRowProps) {
     <>
       <Divider />
       <Column gap="xxs" style={styles.row}>
-        <Row justify="space-between">
-          <AppText variant="bodyStrong">{description}</AppText>
+        <Row>
+          <Column gap="xxs" isFlexible>
+            <AppText variant="bodyStrong">{description}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {joinDetails([
+                getAuthorName(view, revision.authorId),
+                formatDateAndTime(recordedAt, today),
+              ])}
+            </AppText>
+          </Column>
           {syncState !== 'synced' && <SyncBadge state={syncState} />}
+          <UndoRecordButton item={item} />
         </Row>
-        <AppText variant="caption" color="textMuted">
-          {joinDetails([
-            getAuthorName(view, revision.authorId),
-            formatDateAndTime(recordedAt, today),
-          ])}
-        </AppText>
         {!!revision.note && (
           <FeedNote label={isNoteReplaced ? 'Earlier note' : undefined} text={revision.note} />
         )}

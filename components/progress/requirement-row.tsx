@@ -10,16 +10,19 @@ import { SyncBadge } from '@/components/ui/sync-badge';
 import { SPACING } from '@/constants/layout';
 import type { ProgressState, Requirement, SyncState } from '@/domain/documents';
 
+import { StateMark } from './state-mark';
+
 interface RequirementRowProps {
   requirement: Requirement;
   state: ProgressState;
   syncState: SyncState;
   /** The state in words, with its date and author. */
   status: string;
+  /** The quoted note, or '' if there is none. */
   note: string;
   isLast: boolean;
   onOpen: (requirement: Requirement) => void;
-  /** Without it the check box is not a control. */
+  /** Without it the row has a read-only mark instead of a check box. */
   onMarkDone?: (requirement: Requirement) => void;
 }
 
@@ -44,11 +47,11 @@ export const RequirementRow = memo(function RequirementRow({
         title={title}
         accessibilityLabel={[title, status, note, isUnsent && syncState].filter(Boolean).join(', ')}
         leadingControl={
-          <StateCheckBox
-            state={state}
-            label={title}
-            onPress={onMarkDone && (() => onCheck?.(requirement))}
-          />
+          onMarkDone ? (
+            <StateCheckBox state={state} label={title} onPress={() => onCheck?.(requirement)} />
+          ) : (
+            <StateMark state={state} />
+          )
         }
         onPress={() => onOpen(requirement)}
       >
@@ -64,7 +67,7 @@ export const RequirementRow = memo(function RequirementRow({
         </Row>
         {note !== '' && (
           <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            “{note}”
+            {note}
           </AppText>
         )}
       </ListRow>

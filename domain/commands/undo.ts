@@ -1,5 +1,5 @@
 import { getRequired } from '@/domain/collections';
-import type { HistoryEntry, RankChange } from '@/domain/documents';
+import type { HistoryEntry, ProgressRevision, RankChange } from '@/domain/documents';
 import { AppError } from '@/domain/errors';
 import { listVisibleEntries } from '@/domain/history';
 import { isHistoryWrite, type DocumentWrite } from '@/domain/writes';
@@ -28,6 +28,10 @@ export function undoRevision(youthId: string, revisionId: string): Command {
       throw new AppError('undo_not_allowed');
     return [createRevisionWrite(context, revision, { undoneId: revisionId })];
   };
+}
+
+export function undoRevisions(revisions: readonly ProgressRevision[]): Command {
+  return (context) => revisions.flatMap(({ youthId, id }) => undoRevision(youthId, id)(context));
 }
 
 export function undoRankChange(youthId: string, changeId: string): Command {

@@ -112,6 +112,11 @@ export function listItemEntries(item: FeedItem): (ProgressRevision | RankChange)
   }
 }
 
+/** A failed item is discarded instead. */
+export function canUndoItem(item: RecordItem | GroupItem, userId: string): boolean {
+  return item.authorId === userId && item.syncState !== 'failed';
+}
+
 /** Returns the date of the item's work if it is not the day on which the item was recorded. */
 export function findBackDate(item: FeedItem): IsoDate | null {
   const date = listItemEntries(item).find((entry) => entry.date !== null)?.date ?? null;

@@ -31,17 +31,15 @@ export function getRevisionVerb(
 ): string {
   const state = revisions.find((revision) => revision.state !== null)?.state;
   if (state) return STATE_VERBS[state];
-  if (revisions.some(({ note }) => note)) return 'got a note on';
-  return revisions.some(({ note }) => note === '')
-    ? 'had a note removed from'
-    : 'got a new date on';
+  if (revisions.some(({ note }) => note)) return '– note added to';
+  return revisions.some(({ note }) => note === '') ? '– note removed from' : '– date changed for';
 }
 
 export function getRankChangeVerb({ changeType }: Pick<RankChange, 'changeType'>): string {
   return changeType === 'promotion' ? 'moved up to' : 'was moved to';
 }
 
-function describeRecord(item: RecordItem): Sentence {
+export function describeRecord(item: RecordItem): Sentence {
   return {
     subject: getFullName(item.youth),
     verb: item.blockedByUserId ? 'had already finished' : getRevisionVerb([item.revision]),
@@ -72,11 +70,25 @@ export function describeFeedItem(item: FeedItem, catalog: Catalog): Sentence {
   }
 }
 
+/** Says who can revert a record that `completedByUserId` marked done. */
+export function describeRevertPermission(
+  { members, membership }: Authors,
+  completedByUserId: string | null,
+): string {
+  if (membership.role === 'coordinator' || membership.userId === completedByUserId) {
+    return 'You can change it back.';
+  }
+  const completer = members.find(({ userId }) => userId === completedByUserId);
+  return completer?.role === 'leader' && completer.status === 'active'
+    ? 'Only they or the coordinator can change it back.'
+    : 'Only the coordinator can change it back.';
+}
+
 /** Returns why the item's state did not apply, or null if it did. */
 export function explainBlockedRevert(item: RecordItem, authors: Authors): string | null {
   const { blockedByUserId, revision } = item;
   if (!blockedByUserId || !revision.state) return null;
   const state = PROGRESS_STATE_LABELS[revision.state].toLowerCase();
-  const pronoun = blockedByUserId === authors.membership.userId ? 'you' : 'they';
-  return `Not changed to ${state}. ${getAuthorName(authors, blockedByUserId)} had marked it done, and only ${pronoun} or the coordinator can change it back.`;
+  const completerName = getAuthorName(authors, blockedByUserId);
+  return `Not changed to ${state}. ${completerName} had already marked it done. ${describeRevertPermission(authors, blockedByUserId)}`;
 }

@@ -8,6 +8,10 @@ export function listReadyYouth(view: SectionView): YouthProgress[] {
   return view.activeYouth.filter(({ canPromote }) => canPromote);
 }
 
+export function hasAnyRecord(view: SectionView): boolean {
+  return view.allYouth.some(({ lastRecordAt }) => lastRecordAt !== null);
+}
+
 /** Returns the signed-in user's reminder interval for the section. */
 export function getIntervalDays(view: SectionView): number {
   return getReminderOptions(view).intervalDays;

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -34,6 +34,7 @@ async function renderSettingsWithUnsentRecord() {
   const device = await renderSettings(leader, sectionId);
   device.goOffline();
   await device.save(sectionId, recordProgress(target, { state: 'done' }));
+  await waitFor(() => expect(device.session.sync.status.getState().connection).toBe('offline'));
   return { device, sectionId };
 }
 
@@ -74,7 +75,10 @@ describe('signing out', () => {
 
   test('an unsent record is sent first when signal has returned', async () => {
     const { device, sectionId } = await renderSettingsWithUnsentRecord();
-    await pressButton('Sign out');
+    const signOutButton = await screen.findByRole('button', { name: 'Sign out' });
+    // The press is synchronous, so the sync engine cannot change the connection state before it.
+    device.session.sync.status.setState({ connection: 'connecting' });
+    fireEvent.press(signOutButton);
     await screen.findByText('1 change not sent yet');
 
     device.link.setState('up');
@@ -85,11 +89,18 @@ describe('signing out', () => {
     expect((await records.get()).size).toBe(1);
   });
 
+  test('offline, the first dialog says so and offers no sync', async () => {
+    await renderSettingsWithUnsentRecord();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^You are offline\./)).toBeOnTheScreen();
+  });
+
   test('an unsent record is kept when the user declines to discard it', async () => {
     const { device } = await renderSettingsWithUnsentRecord();
 
     await pressButton('Sign out');
-    await confirmDialog('1 change not sent yet', 'Sync now');
     await confirmDialog('Sign out and discard 1 change?', 'Keep my changes');
 
     expect(device.session.getUnsentCount()).toBe(1);
@@ -99,7 +110,6 @@ describe('signing out', () => {
     const { device, sectionId } = await renderSettingsWithUnsentRecord();
 
     await pressButton('Sign out');
-    await confirmDialog('1 change not sent yet', 'Sync now');
     await confirmDialog('Sign out and discard 1 change?', 'Discard');
 
     await screen.findByLabelText('Email');

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDeviceWithFailedRecord } from '@/__tests__/support/failed-record';
@@ -110,6 +112,55 @@ test('the feed is filtered by author and by youth', async () => {
 
   await pressButton('Remove filter: By Sam Okafor');
   expect(screen.getByText(/ finished /)).toHaveTextContent('Noah Tremblay finished Tie a bowline');
+});
+
+test('only the author’s own record has Undo, and it applies after a confirmation', async () => {
+  const { leader, coordinator, sectionId, target, newcomer } = await createTestTroop(admin);
+  const youthId = await admin.addYouth(sectionId, { startingRankId: newcomer.id });
+  await admin.addRevision(sectionId, { ...target, authorId: leader.id });
+  await admin.addRevision(sectionId, { ...target, youthId, authorId: coordinator.id });
+  await renderSection(leader, sectionId);
+  await pressTab('Activity');
+
+  await pressButton(`Undo: ${SENTENCE}`);
+  await user.press(await screen.findByLabelText('Undo record'));
+
+  await waitFor(() => expect(screen.queryByText(SENTENCE)).toBeNull());
+  expect(screen.getByText('Noah Tremblay finished Tie a bowline')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Undo: / })).toBeNull();
+});
+
+test('a whole group record is undone from the feed', async () => {
+  const { leader, sectionId, target, newcomer } = await createTestTroop(admin);
+  const youthId = await admin.addYouth(sectionId, { startingRankId: newcomer.id });
+  const fields = { ...target, authorId: leader.id, recordGroupId: randomUUID() };
+  await admin.addRevision(sectionId, fields);
+  await admin.addRevision(sectionId, { ...fields, youthId });
+  await renderSection(leader, sectionId);
+  await pressTab('Activity');
+  await pressButton(/^2 youth finished/);
+
+  await pressButton('Undo all 2');
+  await user.press(await screen.findByLabelText('Undo records'));
+
+  expect(await screen.findByText('Nothing recorded yet')).toBeOnTheScreen();
+});
+
+test('a removed leader with unsent work is told that rejoining can send it', async () => {
+  const { leader, sectionId, target } = await createTestTroop(admin);
+  const device = await renderSection(leader, sectionId);
+  await screen.findByRole('button', { name: /^Amara Diallo/ });
+  device.goOffline();
+  await device.save(sectionId, recordProgress(target, { state: 'done' }));
+  await admin.addMembership(sectionId, leader, { status: 'removed' });
+
+  device.goOnline();
+
+  await screen.findByText(/except for your 1 unsent change\. .* rejoin/);
+  await pressButton('My sections');
+  await pressButton('Review');
+  await pressButton('Rejoin');
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
 });
 
 test('Retry sends a failed record', async () => {

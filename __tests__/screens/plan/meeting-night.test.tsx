@@ -158,6 +158,27 @@ test('a group record made offline appears whole on a second device', async () =>
   expect(screen.getAllByRole('button', { name: /Noah Tremblay/ })).toHaveLength(2);
 });
 
+test('Record several opens with nothing selected', async () => {
+  const troop = await createTroop();
+  await renderSection(troop.leader, troop.sectionId);
+  await pressButton(/^Amara Diallo/);
+  await pressButton(/^More/);
+
+  await pressButton(/^Record several/);
+
+  await findButton('All that are left');
+  expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(3);
+});
+
+test('Plan says "No record yet" while the section has no records', async () => {
+  const troop = await createTroop([{}]);
+  await renderSection(troop.leader, troop.sectionId);
+
+  await pressTab('Plan');
+
+  expect(await findButton('No record yet: 2 youth')).toBeOnTheScreen();
+});
+
 test('several requirements of one youth are saved at once', async () => {
   const troop = await createTroop();
   await renderSection(troop.leader, troop.sectionId);

@@ -98,6 +98,19 @@ describe('the check box', () => {
     expect(await findCheckBox('Tie a bowline', false)).toBeOnTheScreen();
   });
 
+  test('offline, a record and its Undo leave no Pending badge', async () => {
+    const troop = await createTestTroop(admin);
+    const device = await openMap(troop.leader, troop);
+    device.goOffline();
+    await user.press(await findCheckBox('Tie a bowline'));
+    await screen.findByText('Pending');
+
+    await pressButton('Undo');
+
+    await findCheckBox('Tie a bowline', false);
+    expect(screen.queryByText('Pending')).toBeNull();
+  });
+
   test('an upcoming stage accepts a record', async () => {
     const troop = await createTestTroop(admin);
     await openMap(troop.leader, troop);
@@ -192,7 +205,9 @@ describe('the record sheet', () => {
 
     await openRecordSheet(troop.leader, troop);
 
-    expect(await screen.findByText(/^Maya Chen marked this done\. Only they/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Maya Chen marked this done\. Only the coordinator/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'In progress' })).toBeDisabled();
   });
 
@@ -220,6 +235,19 @@ describe('the record sheet', () => {
 
     expect(await screen.findByText('Earlier note: Tied it twice')).toBeOnTheScreen();
     expect(screen.getByText(/^Still done: Not changed to in progress/)).toBeOnTheScreen();
+  });
+
+  test('a note on the wrong youth is withdrawn from the history', async () => {
+    const troop = await createTestTroop(admin);
+    await addRevision(troop, troop.leader, { state: null, date: null, note: 'Liam has asthma' });
+    await openRecordSheet(troop.leader, troop);
+
+    await pressButton(/^Undo: /);
+    await user.press(await screen.findByLabelText('Undo record'));
+
+    await screen.findByText('Undone');
+    await waitFor(() => expect(screen.queryByText(/Liam has asthma/)).toBeNull());
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 
   test('a failed record can be discarded from the history', async () => {
@@ -259,6 +287,20 @@ describe("a youth's own map", () => {
 
     expect(await screen.findByText('Tied it twice')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('a record omits replaced and removed notes', async () => {
+    const troop = await createTestTroop(admin);
+    await addRevision(troop, troop.leader, { note: 'Liam has asthma', updatedAt: 1_000 });
+    await addRevision(troop, troop.leader, { note: '', updatedAt: 2_000 });
+    await addRevision(troop, troop.leader, { note: 'Slipped', updatedAt: 3_000 });
+    await addRevision(troop, troop.leader, { note: 'Tied it twice', updatedAt: 4_000 });
+    await openOwnMap(troop);
+
+    await pressButton(/^Tie a bowline, Done/);
+
+    await screen.findByText('Note from Sam Okafor');
+    expect(screen.queryByText(/asthma|Slipped|Removed/)).toBeNull();
   });
 
   test('an archived youth sees an explanation and can still reach Settings', async () => {

@@ -210,3 +210,19 @@ describe('a group save', () => {
     expect(getRecord()).toMatchObject({ state: 'done', note: 'Knows three' });
   });
 });
+
+test.each([
+  ['pending', 'synced'],
+  [undefined, 'pending'],
+])(
+  'a pending undo of a revision whose outboxState is %s leaves the record %s',
+  (outboxState, expectedState) => {
+    section.save(undoSave(save('A', { state: 'done' })), 'A');
+    const revisions = section.getProgress(target.youthId).history.revisions.map((revision) => ({
+      ...revision,
+      outboxState: revision.undoneId ? 'pending' : outboxState,
+    }));
+
+    expect(resolveProgressRecord(revisions).syncState).toBe(expectedState);
+  },
+);

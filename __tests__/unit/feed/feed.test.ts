@@ -10,7 +10,13 @@ import { DAY_MS, toIsoDate } from '@/domain/dates';
 import { buildFeed, groupFeedByDay } from '@/domain/feed/feed';
 import { findBackDate } from '@/domain/feed/feed-item';
 import { NewestKeys } from '@/domain/feed/newest-keys';
-import { describeFeedItem, explainBlockedRevert, formatSentence } from '@/domain/feed/sentences';
+import {
+  describeFeedItem,
+  describeRevertPermission,
+  explainBlockedRevert,
+  formatSentence,
+} from '@/domain/feed/sentences';
+import { listYouthChoices, MAX_YOUTH_CHOICES } from '@/domain/feed/youth-choices';
 
 let section: TestSection;
 let amaraId: string;
@@ -56,9 +62,9 @@ test('each kind of save has its own sentence, newest first', () => {
     'Theo Brandt finished 2 requirements',
     '2 youth finished Knots',
     'Amara Diallo went back to not started on Knots',
-    'Amara Diallo got a new date on Knots',
-    'Amara Diallo had a note removed from Knots',
-    'Amara Diallo got a note on Knots',
+    'Amara Diallo – date changed for Knots',
+    'Amara Diallo – note removed from Knots',
+    'Amara Diallo – note added to Knots',
     'Amara Diallo started Knots',
   ]);
 });
@@ -185,9 +191,35 @@ test('a blocked revert says who had completed the record', () => {
   section.receive(done, section.prepare(record(amaraId, 'Knots', { state: 'in_progress' }), 'B'));
 
   expect(listSentences()[0]).toBe('Amara Diallo had already finished Knots');
-  expect(explainBlockedRevert(listItems()[0], section.getView())).toBe(
-    'Not changed to in progress. Member A had marked it done, and only they or the coordinator can change it back.',
+  expect(explainBlockedRevert(listItems()[0], section.getView('B'))).toBe(
+    'Not changed to in progress. Member A had already marked it done. Only they or the coordinator can change it back.',
   );
+});
+
+test.each([
+  ['A', 'A', 'You can change it back.'],
+  ['A', 'C', 'You can change it back.'],
+  ['C', 'B', 'Only the coordinator can change it back.'],
+  ['deleted', 'B', 'Only the coordinator can change it back.'],
+])('of a record completed by %s, user %s reads %j', (completerId, userId, expectedText) => {
+  expect(describeRevertPermission(section.getView(userId), completerId)).toBe(expectedText);
+});
+
+describe('the youth choices of the filter', () => {
+  test('a roster of 400 is limited to MAX_YOUTH_CHOICES rows', () => {
+    const allYouth = Array(400).fill(section.getProgress(amaraId));
+
+    const { choices, omittedCount } = listYouthChoices(allYouth, '');
+
+    expect([choices.length, omittedCount]).toEqual([MAX_YOUTH_CHOICES, 400 - MAX_YOUTH_CHOICES]);
+  });
+
+  test('a query finds a youth beyond the limit, ignoring case and accents', () => {
+    const theo = section.getProgress(theoId);
+    const allYouth = [...Array(399).fill(section.getProgress(amaraId)), theo];
+
+    expect(listYouthChoices(allYouth, 'THÉO ')).toEqual({ choices: [theo], omittedCount: 0 });
+  });
 });
 
 test('a back-dated record is under the day that it was recorded, with its own date', () => {

@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/dates';
-import { findLinkedInviteCode, formatInvitation, formatTimeLeft } from '@/domain/invitation';
+import {
+  findLinkedInviteCode,
+  findPastedInviteCode,
+  formatInvitation,
+  formatTimeLeft,
+} from '@/domain/invitation';
 
 test.each([
   ['trailmark://join/ABCD2345', 'ABCD2345'],
@@ -11,6 +16,18 @@ test.each([
   ['ABCD2345', null],
 ])('the linked code in %j is %j', (text, expectedCode) => {
   expect(findLinkedInviteCode(text)).toBe(expectedCode);
+});
+
+test.each([
+  ['Hi! code is G4C8-6NT2 see you', 'G4C86NT2'],
+  ['g4c8–6nt2, valid next-week for 2027-2028', 'G4C86NT2'],
+  ['G4C8-6NT2, I repeat: G4C8-6NT2', 'G4C86NT2'],
+  ['Not G4C8-6NT2 but trailmark://join/ABCD2345', 'ABCD2345'],
+  ['G4C8-6NT2 or ABCD-2345', null],
+  ['G4C8-6NT2X', null],
+  ['G4C8-6NT', null],
+])('the pasted code in %j is %j', (text, expectedCode) => {
+  expect(findPastedInviteCode(text)).toBe(expectedCode);
 });
 
 test('an invitation keeps its code when a one-line field drops the line breaks', () => {

@@ -70,7 +70,9 @@ export function NotSentScreen({ navigation }: RootScreenProps<'NotSent'>) {
         ListHeaderComponent={
           <NotSentNotices
             hasFailedItems={items.length > 0}
+            canRejoin={items.some(({ sectionId }) => !findRole(sectionId))}
             unreadableSaveCount={unreadableSaveCount}
+            onRejoin={() => navigation.navigate('JoinSection')}
           />
         }
         ListEmptyComponent={

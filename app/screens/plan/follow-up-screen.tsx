@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { getIntervalDays, listOverdueYouth } from '@/domain/plan/follow-up';
+import { getIntervalDays, hasAnyRecord, listOverdueYouth } from '@/domain/plan/follow-up';
 import { formatCount } from '@/domain/text';
 import { useSection } from '@/hooks/use-section';
 import { useToday } from '@/hooks/use-today';
@@ -30,7 +30,9 @@ export function FollowUpScreen({ navigation }: SectionScreenProps<'FollowUp'>) {
     <Screen>
       <ScreenHeader
         title="Follow up"
-        subtitle={`No record in ${intervalText}, longest first`}
+        subtitle={
+          hasAnyRecord(view) ? `No record in ${intervalText}, longest first` : 'No record yet'
+        }
         onBack={() => navigation.goBack()}
         actions={
           <IconButton

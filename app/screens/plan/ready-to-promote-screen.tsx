@@ -31,8 +31,8 @@ export function ReadyToPromoteScreen({ navigation }: SectionScreenProps<'ReadyTo
           data: readyYouth.filter(({ nextRank }) => nextRank?.id === rank.id),
         }))}
         getKey={({ youth }) => youth.id}
-        renderRow={(progress, position) => (
-          <ReadyRow progress={progress} position={position} onOpen={openMap} onPromote={promote} />
+        renderRow={(progress) => (
+          <ReadyRow progress={progress} onOpen={openMap} onPromote={promote} />
         )}
         ListEmptyComponent={
           <EmptyState

@@ -81,7 +81,7 @@ function EditableMap({ navigation, progress, currentRank }: EditableMapProps) {
         onUndoRankChange={confirmUndoRankChange}
       />
       {/* Until it is enabled, the button follows the requirements and leaves them the screen. */}
-      {progress.canPromote && <Footer isRaised>{promoteButton}</Footer>}
+      {progress.canPromote && <Footer>{promoteButton}</Footer>}
       {isMenuOpen && (
         <MapMenu
           youth={progress.youth}

@@ -6,7 +6,7 @@ import { ConnectionNotice } from '@/components/sync/connection-notice';
 import { PixelButton } from '@/components/ui/pixel-button';
 import { StepScreen } from '@/components/ui/step-screen';
 import { TextField } from '@/components/ui/text-field';
-import { findLinkedInviteCode, formatInviteCode } from '@/domain/invitation';
+import { findPastedInviteCode, formatInviteCode } from '@/domain/invitation';
 import { typedInviteCodeSchema } from '@/domain/invite-code';
 import { useServices } from '@/hooks/use-services';
 import { useSingleFieldForm } from '@/hooks/use-single-field-form';
@@ -35,7 +35,7 @@ export function JoinSectionScreen({ navigation, route }: RootScreenProps<'JoinSe
   );
 
   function changeCode(text: string) {
-    const pastedCode = findLinkedInviteCode(text);
+    const pastedCode = findPastedInviteCode(text);
     form.fieldProps.onChangeText(pastedCode ? formatInviteCode(pastedCode) : text);
   }
 

@@ -42,7 +42,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
             returnKeyType="send"
           />
         </Column>
-        <Footer>
+        <Footer isInline>
           <PixelButton label="Sign in" isBusy={form.isSubmitting} onPress={form.submit} />
           <AppText variant="caption" color="textMuted" isCentered>
             We’ll email you a 6-digit code. No password.
