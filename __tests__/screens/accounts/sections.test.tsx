@@ -241,10 +241,10 @@ describe('leaving', () => {
     const device = await renderSection(leader, sectionId);
     device.goOffline();
     await device.save(sectionId, recordProgress(target, { state: 'done' }));
+    await screen.findByText('Offline. All saved on this phone.');
 
     await pressTab('Section');
     await pressButton('Leave 1st Lakeside Troop');
-    await pressButton('Sync now');
     await screen.findByText('Leave and discard 1 change?');
     await pressButton('Discard');
 
