@@ -87,17 +87,16 @@ export function ToastProvider({
   useEffect(() => {
     if (!toast) return;
     const dismiss = () => actions.dismissToast(toast.id);
-    const isLong = toast.action || toast.tone === 'error';
-    let timeout = setTimeout(
-      async () => {
-        if (toast.action && (await isScreenReaderEnabled())) {
-          timeout = setTimeout(dismiss, DURATION_MS.screenReaderToastExtension);
-        } else {
-          dismiss();
-        }
-      },
-      isLong ? DURATION_MS.longToast : DURATION_MS.toast,
-    );
+    const dismissOrExtend = async () => {
+      if (toast.action && (await isScreenReaderEnabled())) {
+        timeout = setTimeout(dismiss, DURATION_MS.screenReaderToastExtension);
+      } else {
+        dismiss();
+      }
+    };
+    const durationMs =
+      toast.action || toast.tone === 'error' ? DURATION_MS.longToast : DURATION_MS.toast;
+    let timeout = setTimeout(() => void dismissOrExtend(), durationMs);
     return () => clearTimeout(timeout);
   }, [toast, actions, isScreenReaderEnabled]);
 

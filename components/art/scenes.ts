@@ -92,6 +92,8 @@ export function drawStepScene(options: SceneOptions): Layer[] {
   const { width, height: bottom, scheme } = options;
   const colors = SCENE_COLORS[scheme];
   const bounds = { left: 0, right: width, bottom };
+  // In a short scene, a full-size pine would reach the header's icon buttons.
+  const cornerPineScale = bottom < 120 ? 3 : 4;
 
   return [
     ...drawSkyDetails({ ...options, starMargin: HEADER_STAR_MARGIN }, width * 0.33, 25),
@@ -102,11 +104,11 @@ export function drawStepScene(options: SceneOptions): Layer[] {
     drawGround(colors.grass, bounds, () => bottom - 10),
     ...drawSprites(
       [
-        { name: 'pine', centerX: width * 0.09, bottom: bottom - 10, scale: 4 },
+        { name: 'pine', centerX: width * 0.09, bottom: bottom - 10, scale: cornerPineScale },
         { name: 'pine', centerX: width * 0.19, bottom: bottom - 18, scale: 3 },
         { name: 'tent', centerX: width * 0.66, bottom: bottom - 10, scale: 3 },
         { name: 'campfire', centerX: width * 0.8, bottom: bottom - 6, scale: 2 },
-        { name: 'pine', centerX: width * 0.93, bottom: bottom - 8, scale: 4 },
+        { name: 'pine', centerX: width * 0.93, bottom: bottom - 8, scale: cornerPineScale },
       ],
       scheme,
     ),

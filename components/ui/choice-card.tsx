@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { ToneContext } from '@/contexts/theme-context';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -59,7 +60,11 @@ export function ChoiceCard({
         {leading}
         {icon && <Icon name={icon} />}
         <Column gap="xxs" isFlexible={!isCompact}>
-          <AppText variant={isCompact ? 'label' : 'name'} isCentered={isCompact}>
+          <AppText
+            variant={isCompact ? 'label' : 'name'}
+            maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : undefined}
+            isCentered={isCompact}
+          >
             {title}
           </AppText>
           {!!description && (

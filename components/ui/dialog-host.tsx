@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { DialogRequestContext } from '@/contexts/dialog-context';
+import { TouchShield } from '@/contexts/touch-shield-context';
 
 import { AppText } from './app-text';
 import { Card } from './card';
@@ -46,6 +47,7 @@ export function DialogHost() {
           <TextButton label={request.cancelLabel ?? 'Cancel'} onPress={cancel} />
         </Card>
       </Column>
+      <TouchShield key={request.title} />
     </Overlay>
   );
 }

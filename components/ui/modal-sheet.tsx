@@ -1,6 +1,7 @@
 import { Modal } from 'react-native';
 
 import { ToneContext } from '@/contexts/theme-context';
+import { TouchShield } from '@/contexts/touch-shield-context';
 
 import { Sheet, type SheetProps } from './sheet';
 import { ToastHost } from './toast-host';
@@ -26,6 +27,7 @@ export function ModalSheet({ onShow, ...props }: ModalSheetProps) {
       <ToneContext value={undefined}>
         <Sheet {...props} />
         <ToastHost />
+        <TouchShield />
       </ToneContext>
     </Modal>
   );

@@ -46,7 +46,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     datePicker: BrowserDatePicker,
     setNativeColorScheme: () => {},
     // react-native-web always resolves true.
-    isScreenReaderEnabled: async () => false,
+    isScreenReaderEnabled: () => Promise.resolve(false),
     standIns: { files: browserFileGateway, notifier: new MemoryNotifier() },
   };
 }

@@ -86,9 +86,10 @@ export const scenarios: Scenarios = {
     await waitForText('Most needed');
     await press('Grid');
     await waitForText(/^1\d\d youth$/);
+    await capture('grid-large');
     await scroll(1500);
     await page.mouse.wheel(5000, 0);
-    await capture('grid-large');
+    await capture('grid-large-scrolled');
   },
 
   'catch-up': async ({ signIn, press, waitForText, capture, sample }) => {

@@ -1,4 +1,6 @@
+import { swipeLeft } from '@/dev/browser/page-actions';
 import type { Scenarios } from '@/dev/screenshots/scenario';
+import { getRequired } from '@/domain/collections';
 
 export const scenarios: Scenarios = {
   'youth-list': async ({ signIn, press, fill, waitForText, scroll, setOffline, capture }) => {
@@ -18,17 +20,22 @@ export const scenarios: Scenarios = {
     await capture('youth-list-no-match');
   },
 
+  'youth-list-long-name': async ({ signIn, press, fill, capture, sample, firestore }) => {
+    const youthId = getRequired(sample.troop.youthIdByFirstName, 'Amara');
+    await firestore
+      .doc(`sections/${sample.troop.id}/youth/${youthId}`)
+      .update({ lastName: 'Wolfeschlegelsteinhausenbergerdorff' });
+    await signIn('leader');
+    await press(sample.troop.name);
+    await fill('Search youth', 'Wolfe');
+    await capture('youth-list-long-name');
+  },
+
   'youth-list-swipe': async ({ signIn, press, capture, page, sample }) => {
     await signIn('coordinator');
     await press(sample.troop.name);
     await press('Not now');
-    const row = page.getByRole('button', { name: /^Amara Diallo/ });
-    await row.hover({ position: { x: 200, y: 30 } });
-    await page.mouse.down();
-    const bounds = await row.boundingBox();
-    if (!bounds) throw new Error('The row to swipe has no bounding box.');
-    await page.mouse.move(bounds.x + 40, bounds.y + 30, { steps: 12 });
-    await page.mouse.up();
+    await swipeLeft(page.getByRole('button', { name: /^Amara Diallo/ }));
     await capture('youth-list-swipe');
   },
 

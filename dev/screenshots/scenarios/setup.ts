@@ -16,6 +16,13 @@ const LARGE_ROSTER_TEXT = [
   ...Array.from({ length: 2000 }, (_, index) => `Kai,Ito ${index},${BIRTH_YEAR}-03-04,Newcomer`),
 ].join('\n');
 
+/** Makes each zero-delay timeout take 1 s, so that an import outlasts a capture. */
+const SLOW_YIELD_SCRIPT = `{
+  const nativeSetTimeout = setTimeout;
+  window.setTimeout = (callback, delayMs, ...args) =>
+    nativeSetTimeout(callback, delayMs === 0 ? 1000 : delayMs, ...args);
+}`;
+
 async function chooseFile({ page, press }: ScenarioContext, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await press('Choose a file');
@@ -122,7 +129,7 @@ export const scenarios: Scenarios = {
   },
 
   'import-progress': async (context) => {
-    const { press, waitForText, setOffline, capture } = context;
+    const { page, press, waitForText, setOffline, capture } = context;
     await createSection(context);
     await press('Activity');
     await waitForText('Nothing recorded yet');
@@ -134,8 +141,9 @@ export const scenarios: Scenarios = {
     await chooseFile(context, LARGE_ROSTER_TEXT);
     await press('Use the starter catalog');
     await press('Use these ranks');
-    await press(/^Add [\d,]+ youth$/);
-    await waitForText('% done');
+    await page.evaluate(SLOW_YIELD_SCRIPT);
+    await press('Add 2,000 youth');
+    await waitForText(/^[1-9]\d% done/);
     await capture('import-progress');
   },
 
