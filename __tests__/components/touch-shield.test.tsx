@@ -7,6 +7,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { TextButton } from '@/components/ui/text-button';
 import { DURATION_MS } from '@/constants/layout';
 import { BlockTouchesContext, TouchShieldProvider } from '@/contexts/touch-shield-context';
+import { useConfirm } from '@/hooks/use-confirm';
 
 import { renderComponent } from './render-component';
 
@@ -65,8 +66,32 @@ test('a closing sheet raises the shield', () => {
     );
   }
   renderShielded(<NoteSheet />);
+  advanceTime(DURATION_MS.doubleTap);
 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(queryShield()).toBeOnTheScreen();
+});
+
+test('a sheet opens under a shield', () => {
+  renderComponent(
+    <ModalSheet title="Note" onClose={jest.fn()}>
+      {null}
+    </ModalSheet>,
+  );
+
+  expect(queryShield()).toBeOnTheScreen();
+});
+
+test('a dialog opens under a shield', () => {
+  function PromoteButton() {
+    const confirm = useConfirm();
+    const options = { title: 'Promote Amara?', message: 'She moves up.', confirmLabel: 'Yes' };
+    return <TextButton label="Promote" onPress={() => confirm(options)} />;
+  }
+  renderComponent(<PromoteButton />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Promote' }));
 
   expect(queryShield()).toBeOnTheScreen();
 });
