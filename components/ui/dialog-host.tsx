@@ -9,7 +9,6 @@ import { TouchShield } from '@/contexts/touch-shield-context';
 import { AppText } from './app-text';
 import { Card } from './card';
 import { Column } from './column';
-import { DoubleTapGuard } from './double-tap-guard';
 import { Overlay } from './overlay';
 import { PixelButton } from './pixel-button';
 import { Scrim } from './scrim';
@@ -37,13 +36,11 @@ export function DialogHost() {
             </AppText>
             <AppText color="textMuted">{request.message}</AppText>
           </ScrollView>
-          {request.isDestructive ? (
-            <DoubleTapGuard key={request.title}>
-              <PixelButton label={request.confirmLabel} variant="danger" onPress={confirm} />
-            </DoubleTapGuard>
-          ) : (
-            <PixelButton label={request.confirmLabel} onPress={confirm} />
-          )}
+          <PixelButton
+            label={request.confirmLabel}
+            variant={request.isDestructive ? 'danger' : 'primary'}
+            onPress={confirm}
+          />
           <TextButton label={request.cancelLabel ?? 'Cancel'} onPress={cancel} />
         </Card>
       </Column>
