@@ -30,24 +30,14 @@ export const scenarios: Scenarios = {
     await capture('first-download-offline');
   },
 
-  recovery: async ({
-    signIn,
-    press,
-    fill,
-    waitForText,
-    expectPageError,
-    capture,
-    page,
-    sample,
-  }) => {
+  recovery: async ({ signIn, press, waitForText, expectPageError, capture, page, sample }) => {
     await signIn('leader');
-    await press(sample.troop.name);
-    await waitForText('Amara Diallo');
+    await waitForText('Synced');
 
     // Formatting a row's date now throws during render.
     expectPageError(/RangeError|Invalid time value/);
     await page.evaluate('Date.parse = () => NaN');
-    await fill('Search youth', 'a');
+    await press(sample.troop.name);
     await waitForText('Everything you saved is still on this phone');
     await capture('recovery');
   },
